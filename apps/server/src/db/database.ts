@@ -1,0 +1,95 @@
+import { userInfo } from "node:os";
+import { fileURLToPath } from "node:url";
+import { SECOND_MS } from "@shortbell/shared";
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import pg from "pg";
+import { getErrorSummary, type Logger } from "../logging";
+import { StartupError } from "../startupError";
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
+export type Queryable = Database | Transaction;
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.meta.url));
+const POOL_SIZE = 8;
+
+// Every bigint here is a key or a count, far below 2^53. pg returns them as strings by default.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** Connects to `databaseUrl` and applies pending migrations. */
+export async function openDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
+  const pool = createPool(databaseUrl);
+  // pg emits a connection error on the client, and again on the pool if the client was idle.
+  // Either event terminates the process unless it has a listener.
+  pool.on("connect", (client) =>
+    client.on("error", (err) => logger.warn({ err }, "database connection lost")),
+  );
+  pool.on("error", () => logger.debug("idle database connection removed from the pool"));
+  try {
+    await applyMigrations(pool);
+  } catch (error) {
+    await pool.end();
+    throw createConnectionError(error);
+  }
+  return drizzle({ client: pool, casing: "snake_case" });
+}
+
+export function createPool(databaseUrl: string): pg.Pool {
+  // pg takes its default from $USER, which service managers and containers often leave unset.
+  if (!URL.parse(databaseUrl)?.username) pg.defaults.user ??= userInfo().username;
+  return new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    idleTimeoutMillis: 0,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND_MS,
+    connectionTimeoutMillis: 10 * SECOND_MS,
+    // Releases the workspace lock of a process that lost its network connection mid-transaction.
+    idle_in_transaction_session_timeout: 30 * SECOND_MS,
+  });
+}
+
+export function createConnectionError(cause: unknown): StartupError {
+  return new StartupError(
+    `Cannot open the PostgreSQL database: ${getErrorSummary(cause)}.\n` +
+      "Check that PostgreSQL is running and that DATABASE_URL is correct.",
+  );
+}
+
+export async function runTransaction<Result>(
+  database: Database,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    await client.query("begin");
+    const result = await operation(drizzle({ client, casing: "snake_case" }));
+    await client.query("commit");
+    client.release();
+    return result;
+  } catch (error) {
+    // A failed rollback means that the connection is unusable; `release(true)` discards it.
+    await client.query("rollback").then(
+      () => client.release(),
+      () => client.release(true),
+    );
+    throw error;
+  }
+}
+
+/** Acquires an exclusive lock on `name`, held until the transaction ends. */
+export async function acquireLock(transaction: Transaction, name: string): Promise<void> {
+  await transaction.$client.query("select pg_advisory_xact_lock(hashtextextended($1, 0))", [name]);
+}
+
+async function applyMigrations(pool: pg.Pool): Promise<void> {
+  const client = await pool.connect();
+  try {
+    // Serializes processes that start together. Discarding the connection releases the lock.
+    await client.query("select pg_advisory_lock(hashtextextended('migrations', 0))");
+    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIRECTORY });
+  } finally {
+    client.release(true);
+  }
+}
