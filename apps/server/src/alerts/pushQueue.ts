@@ -1,0 +1,109 @@
+import { type AlertKind, type Grade, SECOND_MS } from "@shortbell/shared";
+import { count, isNull, min } from "drizzle-orm";
+import { addMilliseconds } from "../clock";
+import type { Database } from "../db/database";
+import { type GatewayName, pushes, type PushOutcome } from "../db/schema";
+import { SEND_TIMEOUT_MS } from "../push/gateway";
+
+/** A claimed push becomes due again after this time, which recovers it from a crashed process. */
+const LEASE_MS = SEND_TIMEOUT_MS + SECOND_MS;
+
+export interface ClaimedPush {
+  readonly id: number;
+  /** Includes the attempt that this claim starts. */
+  readonly attemptCount: number;
+  readonly previousReason: string | null;
+  readonly isCoalesced: boolean;
+  readonly deviceKey: number;
+  readonly alertId: number;
+  readonly managerKey: number;
+  readonly kind: AlertKind;
+  readonly stageName: string | null;
+  readonly createdAt: Date;
+  readonly isRead: boolean;
+  readonly candidateId: string;
+  readonly candidateName: string;
+  readonly grade: Grade | null;
+  readonly fitScore: number | null;
+  readonly jobKey: number;
+  readonly jobId: string;
+  readonly jobTitle: string;
+}
+
+export type PushUpdate =
+  | { readonly outcome: PushOutcome; readonly reason: string | null }
+  | { readonly dueAt: Date; readonly reason: string | null; readonly wasAttempted: boolean };
+
+const CLAIM_DUE_PUSHES = `
+  with claimed as (
+    update pushes set due_at = $3, attempt_count = attempt_count + 1
+    where id = any(array(
+      select id from pushes
+      where gateway = $1 and outcome is null and due_at <= $2
+      order by due_at limit $4
+      for update skip locked))
+    returning *
+  )
+  select claimed.id, attempt_count as "attemptCount", reason as "previousReason",
+    is_coalesced as "isCoalesced", device_key as "deviceKey", alert_id as "alertId",
+    manager_key as "managerKey", kind, stage_name as "stageName", created_at as "createdAt",
+    read_at is not null as "isRead", candidates.id as "candidateId", name as "candidateName",
+    grade, fit_score as "fitScore", jobs.key as "jobKey", jobs.id as "jobId", title as "jobTitle"
+  from claimed
+  join alerts on alerts.id = claimed.alert_id
+  join candidates on candidates.key = alerts.candidate_key
+  join jobs on jobs.key = alerts.job_key
+  order by alert_id`;
+
+export async function claimDuePushes(
+  database: Database,
+  gateway: GatewayName,
+  now: Date,
+  limit: number,
+): Promise<ClaimedPush[]> {
+  const { rows } = await database.$client.query<ClaimedPush>({
+    name: "claim-due-pushes",
+    text: CLAIM_DUE_PUSHES,
+    values: [gateway, now, addMilliseconds(now, LEASE_MS), limit],
+  });
+  return rows;
+}
+
+const UPDATE_PUSHES = `
+  update pushes set
+    outcome = input.outcome,
+    reason = input.reason,
+    due_at = coalesce(input."dueAt", due_at),
+    attempt_count = attempt_count - (input."wasAttempted" is false)::int,
+    finished_at = case when input.outcome is not null then $2::timestamptz end
+  from jsonb_to_recordset($1) as
+    input(id bigint, outcome text, reason text, "dueAt" timestamptz, "wasAttempted" boolean)
+  where pushes.id = input.id and finished_at is null`;
+
+export async function updatePushes(
+  database: Database,
+  updates: readonly (PushUpdate & { id: number })[],
+  now: Date,
+): Promise<void> {
+  await database.$client.query({
+    name: "update-pushes",
+    text: UPDATE_PUSHES,
+    values: [JSON.stringify(updates), now],
+  });
+}
+
+export async function getPushBacklog(database: Database, now: Date) {
+  const [backlog] = await database
+    .select({
+      earliestDueAt: min(pushes.dueAt),
+      pendingCount: count(),
+      retryingCount: count(pushes.reason),
+    })
+    .from(pushes)
+    .where(isNull(pushes.outcome));
+  return {
+    oldestOverduePushAgeMs: Math.max(0, now.getTime() - (backlog?.earliestDueAt ?? now).getTime()),
+    pendingPushCount: backlog?.pendingCount ?? 0,
+    retryingPushCount: backlog?.retryingCount ?? 0,
+  };
+}
