@@ -1,0 +1,31 @@
+import type { FastifyInstance } from "fastify";
+import { systemClock } from "./clock";
+import { createServer } from "./createServer";
+import { openDatabase } from "./db/database";
+import { getErrorSummary, type Logger } from "./logging";
+import { createGateways } from "./push/createGateways";
+import type { Settings } from "./settings";
+import { StartupError } from "./startupError";
+
+/** Migrates the database and listens. `configure` can register plugins before the routes load. */
+export async function startServer(
+  settings: Settings,
+  logger: Logger,
+  configure?: (server: FastifyInstance) => void,
+): Promise<FastifyInstance> {
+  const clock = systemClock;
+  const database = await openDatabase(settings.databaseUrl, logger);
+  const gateways = createGateways(settings, clock);
+  const server = createServer({ settings, database, gateways, clock, logger });
+  configure?.(server);
+  try {
+    await server.listen({ host: settings.host, port: settings.port });
+  } catch (error) {
+    await server.close();
+    throw new StartupError(
+      `Cannot listen on ${settings.host}:${settings.port}: ${getErrorSummary(error)}.\n` +
+        "Stop the process that uses the port, or set HOST and PORT.",
+    );
+  }
+  return server;
+}
