@@ -1,0 +1,269 @@
+import { createApnsError } from "@shortbell/dev/backend/gateways/mockApns";
+import { createFcmError } from "@shortbell/dev/backend/gateways/mockFcm";
+import { DAY_MS, MINUTE_MS } from "@shortbell/shared";
+import { delay } from "es-toolkit";
+import { describe, expect } from "vitest";
+import {
+  buildCandidate,
+  buildCandidateDeletion,
+  buildCandidates,
+  buildInterview,
+  buildManager,
+  hashPassword,
+} from "../support/events";
+import { startServerForTest, test } from "../support/fixtures";
+
+const ACCEPTED = { outcome: "accepted", reason: null };
+
+const waitForFailedAttempt = (server) =>
+  expect
+    .poll(() => server.queryRows("select from pushes where reason is not null"))
+    .not.toEqual([]);
+
+describe("a pending push is dropped", () => {
+  test.for([
+    [
+      "the alert is read",
+      "AlreadyRead",
+      ({ manager }) => manager.post("/alerts/read", { candidateId: "c1" }),
+    ],
+    [
+      "the preference is turned off",
+      "PreferenceOff",
+      ({ manager }) => manager.put("/prefs", { interviewCompleted: false }),
+    ],
+    [
+      "the device is unregistered",
+      "SignedOut",
+      ({ manager }) => manager.request("DELETE", "/devices"),
+    ],
+    [
+      "the session ends without DELETE /devices",
+      "SignedOut",
+      ({ manager }) => manager.post("/auth/sign-out"),
+    ],
+    ["the session expires", "SignedOut", ({ server }) => server.clock.advanceTime(181 * DAY_MS)],
+    [
+      "the manager is deactivated",
+      "SignedOut",
+      ({ server }) => server.intake.sendEvents([buildManager({ active: false })]),
+    ],
+    [
+      "the password changes",
+      "SignedOut",
+      ({ server }) =>
+        server.intake.sendEvents([buildManager({ passwordHash: hashPassword("changed") })]),
+    ],
+  ])("when %s", async ([, reason, changeState], { server, manager }) => {
+    await server.intake.sendEvents([buildCandidate({}, { silent: true }), buildInterview()]);
+    await changeState({ server, manager });
+    server.clock.advanceTime(MINUTE_MS);
+    expect(await server.waitForOutcomes()).toEqual([{ outcome: "dropped", reason }]);
+    expect(server.pushes).toEqual([]);
+  });
+
+  test("when the candidate is deleted", async ({ server, manager }) => {
+    await server.intake.sendEvents([buildCandidate({}, { silent: true }), buildInterview()]);
+    await server.intake.sendEvents([buildCandidateDeletion()]);
+    expect(await manager.get("/health")).toMatchObject({ pendingPushCount: 0 });
+  });
+});
+
+describe("device registration", () => {
+  test("production and sandbox tokens reach their own gateways", async ({ server, manager }) => {
+    const tokensByGateway = {};
+    server.gateways.apns.events.on("push", ({ token }) => (tokensByGateway.production = token));
+    server.gateways.apnsSandbox.events.on("push", ({ token }) => (tokensByGateway.sandbox = token));
+    const production = await manager.registerDevice();
+    const sandbox = await (await server.signIn()).registerDevice({ environment: "sandbox" });
+    await server.intake.sendEvents([buildCandidate()]);
+    await server.waitForOutcomes();
+    expect(tokensByGateway).toEqual({ production, sandbox });
+  });
+
+  test("a token belongs to the session that registered it last", async ({ server, manager }) => {
+    const token = await manager.registerDevice();
+    await server.intake.sendEvents([buildManager({ id: "m2" })]);
+    await (await server.signIn("m2")).registerDevice({ token });
+    await server.intake.sendEvents([buildCandidate()]);
+    await server.waitForOutcomes();
+    expect(server.pushes).toMatchObject([{ token, data: { managerId: "m2" } }]);
+  });
+
+  test("a pending push uses the token that replaced the old one", async ({ server, manager }) => {
+    await server.intake.sendEvents([buildCandidate({}, { silent: true }), buildInterview()]);
+    const token = await manager.registerDevice();
+    server.clock.advanceTime(MINUTE_MS);
+    await server.waitForOutcomes();
+    expect(server.pushes).toMatchObject([{ token }]);
+  });
+});
+
+describe("invalid tokens", () => {
+  test.for([
+    ["UNREGISTERED", "android", createFcmError(404, "UNREGISTERED")],
+    [
+      "INVALID_ARGUMENT",
+      "android",
+      createFcmError(400, "INVALID_ARGUMENT", "The registration token is not valid"),
+    ],
+    ["Unregistered", "ios", createApnsError(410, "Unregistered", Date.now() + DAY_MS)],
+    ["BadDeviceToken", "ios", createApnsError(400, "BadDeviceToken")],
+  ])(
+    "nothing more is sent to a token after %s",
+    async ([reason, platform, response], { server, manager }) => {
+      const attempts = [];
+      server.gateways[platform === "ios" ? "apns" : "fcm"].setInterceptor(
+        (push) => attempts.push(push) && response,
+      );
+      await manager.registerDevice({ platform });
+      await server.intake.sendEvents([buildCandidate()]);
+      expect(await server.waitForOutcomes()).toEqual([{ outcome: "failed", reason }]);
+      await server.intake.sendEvents([buildCandidate({ id: "c2" })]);
+      await server.waitForOutcomes();
+      expect(attempts).toHaveLength(1);
+    },
+  );
+
+  test("a token registered after the 410 timestamp is kept", async ({ server, manager }) => {
+    server.gateways.apns.setInterceptor(() =>
+      createApnsError(410, "Unregistered", Date.now() - DAY_MS),
+    );
+    await manager.post("/devices/test");
+    server.gateways.apns.setInterceptor(null);
+    expect(await manager.post("/devices/test")).toEqual({ accepted: true });
+  });
+
+  test("the test push reports BadDeviceToken, and registering again enables the token", async ({
+    server,
+    manager,
+  }) => {
+    const token = await manager.registerDevice();
+    server.gateways.apns.setInterceptor(() => createApnsError(400, "BadDeviceToken"));
+    expect(await manager.post("/devices/test")).toEqual({
+      accepted: false,
+      reason: "BadDeviceToken",
+    });
+    server.gateways.apns.setInterceptor(null);
+    await manager.registerDevice({ token });
+    expect(await manager.post("/devices/test")).toEqual({ accepted: true });
+    expect(server.pushes.map((push) => push.data)).toEqual([{ kind: "test", managerId: "m1" }]);
+  });
+});
+
+describe("retries", () => {
+  test("a wrong key keeps the token, and the push is delivered once it is corrected", async ({
+    server,
+    manager,
+  }) => {
+    server.gateways.apns.setInterceptor(() => createApnsError(403, "InvalidProviderToken"));
+    await server.intake.sendEvents([buildCandidate()]);
+    await waitForFailedAttempt(server);
+    expect(await manager.get("/health")).toMatchObject({ retryingPushCount: 1 });
+    server.gateways.apns.setInterceptor(null);
+    server.clock.advanceTime(2 * MINUTE_MS);
+    expect(await server.waitForOutcomes()).toEqual([ACCEPTED]);
+  });
+
+  test("an APNs 503 is retried after 15 minutes and not before", async ({ server, manager }) => {
+    server.gateways.apns.setInterceptor(() => createApnsError(503, "ServiceUnavailable"));
+    await server.intake.sendEvents([buildCandidate()]);
+    await waitForFailedAttempt(server);
+    server.gateways.apns.setInterceptor(null);
+    server.clock.advanceTime(14 * MINUTE_MS);
+    await delay(600);
+    expect(await manager.get("/health")).toMatchObject({
+      pendingPushCount: 1,
+      oldestOverduePushAgeMs: 0,
+    });
+    server.clock.advanceTime(4 * MINUTE_MS);
+    expect(await server.waitForOutcomes()).toEqual([ACCEPTED]);
+  });
+
+  test("a push expires after 24 hours with the gateway's last reason", async ({
+    server,
+    manager,
+  }) => {
+    server.gateways.apns.setInterceptor(() => createApnsError(500, "InternalServerError"));
+    await server.intake.sendEvents([buildCandidate()]);
+    await waitForFailedAttempt(server);
+    server.clock.advanceTime(DAY_MS);
+    expect(await server.waitForOutcomes()).toEqual([
+      { outcome: "expired", reason: "InternalServerError" },
+    ]);
+    expect(await manager.get("/alerts")).toMatchObject({ unread: 1 });
+  });
+
+  test("throttling delays all pushes to that device and none to another", async ({
+    server,
+    manager,
+  }) => {
+    const throttledToken = await manager.registerDevice({ platform: "android" });
+    const otherToken = await (await server.signIn()).registerDevice({ platform: "android" });
+    server.gateways.fcm.setInterceptor(({ token }) =>
+      token === throttledToken ? createFcmError(429, "QUOTA_EXCEEDED") : undefined,
+    );
+    await server.intake.sendEvents([buildCandidate()]);
+    await waitForFailedAttempt(server);
+    server.gateways.fcm.setInterceptor(null);
+
+    await server.intake.sendEvents(buildCandidates(1, 2));
+    await expect
+      .poll(() => server.queryRows("select from pushes where reason = 'DeviceThrottled'"))
+      .toHaveLength(1);
+    await expect
+      .poll(() => server.pushes.map((push) => push.token))
+      .toEqual([otherToken, otherToken]);
+    server.clock.advanceTime(2 * MINUTE_MS);
+    expect(await server.waitForOutcomes()).toEqual([ACCEPTED, ACCEPTED, ACCEPTED, ACCEPTED]);
+  });
+
+  test("an unresponsive APNs times out and is retried on a new connection while FCM continues", async ({
+    server,
+    manager,
+  }) => {
+    const iosToken = await manager.registerDevice();
+    const androidToken = await (await server.signIn()).registerDevice({ platform: "android" });
+    const attempts = [];
+    let connectionCount = 0;
+    server.gateways.apns.events.on("connection", () => connectionCount++);
+    server.gateways.apns.setInterceptor((push) =>
+      attempts.push(push) === 1 ? "no-response" : undefined,
+    );
+    await server.intake.sendEvents([buildCandidate()]);
+    await server.waitForOutcomes();
+    expect(server.pushes.map((push) => push.token)).toEqual([androidToken, iosToken]);
+    expect(attempts.map((push) => push.collapseId)).toEqual(["1", "1"]);
+    expect(connectionCount).toBe(2);
+  });
+});
+
+test("without gateway credentials the alert is listed and the push records why", async () => {
+  const server = await startServerForTest({ variables: { FCM_CREDENTIALS_FILE: undefined } });
+  const manager = await server.signIn();
+  await manager.registerDevice({ platform: "android" });
+  await server.intake.sendEvents([buildCandidate()]);
+  expect(await server.waitForOutcomes()).toEqual([
+    { outcome: "dropped", reason: "GatewayNotConfigured" },
+  ]);
+  expect(await manager.get("/alerts")).toMatchObject({ unread: 1 });
+});
+
+test.for([1, 1000])(
+  "200 pending pushes need one attempt each when the stream limit goes from 1 to %i",
+  async (streamLimit) => {
+    const server = await startServerForTest({ gateway: { streamLimit } });
+    await (await server.signIn()).registerDevice();
+    const candidates = buildCandidates(200, 1, { silent: true });
+    await server.intake.sendEvents([
+      ...candidates,
+      ...candidates.map(({ data }) => buildInterview({ candidateId: data.id })),
+    ]);
+    server.clock.advanceTime(MINUTE_MS);
+    await server.waitForOutcomes();
+    expect(server.pushes).toHaveLength(200);
+    expect(await server.queryRows("select distinct attempt_count from pushes")).toEqual([
+      { attempt_count: 1 },
+    ]);
+  },
+);
