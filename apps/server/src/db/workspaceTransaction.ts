@@ -1,10 +1,7 @@
-import type { LiveEvent } from "@shortbell/shared";
+import { coalesceLiveEvents, type LiveEvent } from "@shortbell/shared";
 import type { ServerContext } from "../context";
 import { acquireLock, runTransaction, type Transaction } from "./database";
 import { type Notification, publishNotifications } from "./notifications";
-
-/** Above this count, a transaction's candidate events are replaced by one event per job. */
-const MAX_CANDIDATE_EVENTS = 20;
 
 export interface WorkspaceTransaction {
   readonly database: Transaction;
@@ -37,11 +34,4 @@ export function runWorkspaceTransaction<Result>(
     await publishNotifications(database, [...notifications, ...eventNotifications]);
     return result;
   });
-}
-
-function coalesceLiveEvents(events: LiveEvent[]): LiveEvent[] {
-  if (events.length <= MAX_CANDIDATE_EVENTS) return events;
-  return events.map((event) =>
-    event.type === "candidate.changed" ? { type: "pipeline.changed", jobId: event.jobId } : event,
-  );
 }
