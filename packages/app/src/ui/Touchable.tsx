@@ -1,0 +1,29 @@
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { TOUCH_TARGET_SIZE } from "./tokens";
+
+export interface TouchableProps extends PressableProps {
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a role, the minimum touch size, and pressed and disabled states. */
+export function Touchable({ style, ...props }: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, justifyContent: "center" },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});
