@@ -1,0 +1,19 @@
+import { useIsFocused } from "expo-router";
+import { useEffect, useState } from "react";
+
+const RENDER_DELAY_MS = 1000;
+
+/**
+ * False at first for a screen that is mounted beneath another, so that the top screen appears
+ * sooner. It turns true after a delay, because the iOS back gesture reveals the screen unfocused.
+ */
+export function useDeferredRender(): boolean {
+  const isFocused = useIsFocused();
+  const [shouldRender, setShouldRender] = useState(isFocused);
+  if (isFocused && !shouldRender) setShouldRender(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setShouldRender(true), RENDER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return shouldRender;
+}
