@@ -1,3 +1,4 @@
+import "./browser/launchUrl";
 import { createHttpBackend } from "@shortbell/app/services/httpBackend";
 import { registerApp } from "@shortbell/mobile/registerApp";
 import { TEST_ALERT_TEXT } from "@shortbell/shared";

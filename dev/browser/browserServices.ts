@@ -1,7 +1,7 @@
 import type { FileCache, KeyValueStorage, Services, SystemService } from "@shortbell/app/ports";
 import { createAudioPlayer } from "@shortbell/app/services/audioPlayer";
 import { PERMISSION_STORAGE_KEY } from "./fakePushService";
-import { LAUNCH_URL } from "./launchUrl";
+import { LAUNCH_LINK } from "./launchUrl";
 import { showDialog } from "./systemUi";
 
 /** Browser fakes of the device's services. Audio uses the real adapter. */
@@ -21,14 +21,8 @@ const system: SystemService = {
   onForegroundChange: (listener) =>
     subscribeToState(["visibilitychange"], () => listener(!document.hidden && !isSettingsOpen)),
 
-  /** Opening the page at a candidate's path acts as the equivalent shortbell:// link. */
   onLinkOpen(listener) {
-    if (LAUNCH_URL.pathname.includes("/candidates/")) {
-      history.replaceState(null, "", "/");
-      listener(`shortbell:/${LAUNCH_URL.pathname}`);
-    } else {
-      history.replaceState(null, "", LAUNCH_URL.pathname);
-    }
+    if (LAUNCH_LINK) listener(LAUNCH_LINK);
     return () => {};
   },
 

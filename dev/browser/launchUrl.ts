@@ -3,3 +3,11 @@
  * notification, and `?platform=android` registers with FCM instead of APNs.
  */
 export const LAUNCH_URL = new URL(location.href);
+
+/** Opening the page at a candidate's path acts as the equivalent shortbell:// link. */
+export const LAUNCH_LINK = LAUNCH_URL.pathname.includes("/candidates/")
+  ? `shortbell:/${LAUNCH_URL.pathname}`
+  : null;
+
+// The router reads the location when it is imported, so an entry imports this module first.
+history.replaceState(null, "", LAUNCH_LINK ? "/" : LAUNCH_URL.pathname);

@@ -1,3 +1,4 @@
+import "@shortbell/dev/browser/launchUrl";
 import { createBrowserServices } from "@shortbell/dev/browser/browserServices";
 import { createFakePushService } from "@shortbell/dev/browser/fakePushService";
 import { addDeveloperButton } from "@shortbell/dev/browser/systemUi";

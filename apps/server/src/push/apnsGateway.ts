@@ -5,6 +5,7 @@ import { addMilliseconds, type Clock } from "../clock";
 import { classifyApnsResponse, parseApnsError, requiresNewConnection } from "./apnsResponses";
 import { convertErrorToResult, type PushGateway, type PushMessage } from "./gateway";
 import { createHttp2Client } from "./http2Client";
+import { serializeApnsPayload } from "./payloads";
 import { type BearerToken, createTokenCache } from "./tokenCache";
 
 /** Apple requires renewal between 20 and 60 minutes after a token is issued. */
@@ -32,7 +33,7 @@ export function createApnsGateway(settings: ApnsSettings, clock: Clock): PushGat
       "apns-expiration": Math.floor(message.expiresAt.getTime() / SECOND_MS),
       "apns-collapse-id": message.collapseId,
     };
-    return client.postRequest(headers, serializePayload(message));
+    return client.postRequest(headers, serializeApnsPayload(message));
   }
 
   return {
@@ -63,18 +64,4 @@ async function signProviderToken(settings: ApnsSettings, now: Date): Promise<Bea
     .setIssuedAt(now)
     .sign(settings.privateKey);
   return { value, renewAt: addMilliseconds(now, TOKEN_RENEWAL_AGE_MS) };
-}
-
-function serializePayload(message: PushMessage): string {
-  return JSON.stringify({
-    aps: {
-      alert: { title: message.title, body: message.body },
-      sound: message.isAudible ? "default" : undefined,
-      badge: message.badgeCount,
-      "thread-id": message.threadId,
-      "interruption-level": message.isAudible ? "active" : "passive",
-    },
-    // expo-notifications exposes only the top-level `body` object as `content.data`.
-    body: message.data,
-  });
 }

@@ -1,9 +1,9 @@
-import { SECOND_MS } from "@shortbell/shared";
 import type { Clock } from "../clock";
 import { fetchAccessToken, type ServiceAccount } from "./fcmAccessToken";
 import { classifyFcmResponse, parseFcmError } from "./fcmResponses";
-import { convertErrorToResult, type PushGateway, type PushMessage } from "./gateway";
+import { convertErrorToResult, type PushGateway } from "./gateway";
 import { createHttp2Client } from "./http2Client";
+import { serializeFcmPayload } from "./payloads";
 import { createTokenCache } from "./tokenCache";
 
 export interface FcmSettings extends ServiceAccount {
@@ -21,7 +21,7 @@ export function createFcmGateway(settings: FcmSettings, clock: Clock): PushGatew
 
   return {
     async sendPush(deviceToken, message) {
-      const body = serializePayload(deviceToken, message, clock.getNow());
+      const body = serializeFcmPayload(deviceToken, message, clock.getNow());
       try {
         const response = await tokenCache.sendAuthorized(
           (accessToken) =>
@@ -38,29 +38,4 @@ export function createFcmGateway(settings: FcmSettings, clock: Clock): PushGatew
     getStreamLimit: client.getStreamLimit,
     close: client.close,
   };
-}
-
-/**
- * A data-only message, which expo-notifications displays itself. With a `notification` block,
- * FCM stores only the last message for an offline device, and Expo SDK 57 loses some taps.
- */
-function serializePayload(deviceToken: string, message: PushMessage, now: Date): string {
-  const ttlSeconds = Math.max(
-    0,
-    Math.ceil((message.expiresAt.getTime() - now.getTime()) / SECOND_MS),
-  );
-  return JSON.stringify({
-    message: {
-      token: deviceToken,
-      android: { priority: "HIGH", ttl: `${ttlSeconds}s` },
-      data: {
-        title: message.title,
-        message: message.body,
-        // expo-notifications parses `body` as JSON and exposes it as `content.data`.
-        body: JSON.stringify(message.data),
-        channelId: message.channelId,
-        tag: message.collapseId,
-      },
-    },
-  });
 }
