@@ -1,13 +1,16 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
+import packageJson from "../../package.json" with { type: "json" };
 import { waitUntil } from "./waitUntil";
 
 export const PROJECT_DIRECTORY = fileURLToPath(new URL("../..", import.meta.url));
 
+const START_ARGUMENTS = packageJson.scripts.start.replace(/^.*node /, "").split(" ");
+
 /** Spawns the production entry point, as `npm start` does. */
 export function spawnServer(variables: Record<string, string | undefined>) {
-  const child = spawn(process.execPath, ["--import", "tsx", "apps/server/main.ts"], {
+  const child = spawn(process.execPath, START_ARGUMENTS, {
     cwd: PROJECT_DIRECTORY,
     env: { ...process.env, ...variables },
   });

@@ -214,7 +214,6 @@ CREATE TABLE "tombstones" (
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_key_sessions_key_fk" FOREIGN KEY ("session_key") REFERENCES "public"."sessions"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "managers" ADD CONSTRAINT "managers_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_manager_key_managers_key_fk" FOREIGN KEY ("manager_key") REFERENCES "public"."managers"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "alerts" ADD CONSTRAINT "alerts_manager_key_managers_key_fk" FOREIGN KEY ("manager_key") REFERENCES "public"."managers"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_candidate_key_candidates_key_fk" FOREIGN KEY ("candidate_key") REFERENCES "public"."candidates"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coalescing_windows" ADD CONSTRAINT "coalescing_windows_device_key_devices_key_fk" FOREIGN KEY ("device_key") REFERENCES "public"."devices"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coalescing_windows" ADD CONSTRAINT "coalescing_windows_job_key_jobs_key_fk" FOREIGN KEY ("job_key") REFERENCES "public"."jobs"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -237,9 +236,8 @@ ALTER TABLE "change_feed" ADD CONSTRAINT "change_feed_candidate_key_candidates_k
 CREATE INDEX "sessions_manager_key_index" ON "sessions" USING btree ("manager_key");--> statement-breakpoint
 CREATE INDEX "alerts_manager_key_id_index" ON "alerts" USING btree ("manager_key","id");--> statement-breakpoint
 CREATE INDEX "alerts_candidate_key_index" ON "alerts" USING btree ("candidate_key");--> statement-breakpoint
-CREATE INDEX "alerts_created_at_index" ON "alerts" USING btree ("created_at");--> statement-breakpoint
-CREATE INDEX "alerts_unread_index" ON "alerts" USING btree ("manager_key","id") WHERE read_at is null;--> statement-breakpoint
-CREATE INDEX "alerts_unread_by_job_index" ON "alerts" USING btree ("job_key","manager_key","kind","created_at") WHERE read_at is null;--> statement-breakpoint
+CREATE INDEX "alerts_created_at_index" ON "alerts" USING brin ("created_at");--> statement-breakpoint
+CREATE INDEX "alerts_unread_index" ON "alerts" USING btree ("manager_key","job_key","kind","created_at") WHERE read_at is null;--> statement-breakpoint
 CREATE INDEX "pushes_alert_id_index" ON "pushes" USING btree ("alert_id");--> statement-breakpoint
 CREATE INDEX "pushes_pending_index" ON "pushes" USING btree ("gateway","due_at") WHERE outcome is null;--> statement-breakpoint
 CREATE INDEX "candidates_job_key_index" ON "candidates" USING btree ("job_key");--> statement-breakpoint

@@ -3,7 +3,7 @@ import { systemClock } from "./clock";
 import { createServer } from "./createServer";
 import { openDatabase } from "./db/database";
 import { getErrorSummary, type Logger } from "./logging";
-import { createGateways } from "./push/createGateways";
+import { startThreadedGateways } from "./push/threadedGateways";
 import type { Settings } from "./settings";
 import { StartupError } from "./startupError";
 
@@ -15,7 +15,7 @@ export async function startServer(
 ): Promise<FastifyInstance> {
   const clock = systemClock;
   const database = await openDatabase(settings.databaseUrl, logger);
-  const gateways = createGateways(settings, clock);
+  const gateways = startThreadedGateways(settings);
   const server = createServer({ settings, database, gateways, clock, logger });
   configure?.(server);
   try {

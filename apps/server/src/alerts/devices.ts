@@ -1,7 +1,7 @@
 import { type DeviceRegistration, MAX_BADGE_COUNT, type Preferences } from "@shortbell/shared";
 import { and, eq, lte, ne } from "drizzle-orm";
 import type { ServerContext } from "../context";
-import { acquireLock, type Database, runTransaction } from "../db/database";
+import { type Database, runLockedTransaction } from "../db/database";
 import { devices, type GatewayName } from "../db/schema";
 
 /** A registered device and the manager who is signed in on it. */
@@ -32,8 +32,7 @@ export async function registerDevice(
     disabledReason: null,
     registeredAt: clock.getNow(),
   };
-  await runTransaction(database, async (transaction) => {
-    await acquireLock(transaction, `device:${device.token}`);
+  await runLockedTransaction(database, `device:${device.token}`, async (transaction) => {
     await transaction
       .delete(devices)
       .where(and(eq(devices.token, device.token), ne(devices.sessionKey, sessionKey)));
@@ -67,13 +66,14 @@ export async function restrictDevice(
   await database.update(devices).set(restriction).where(matchRegistration(recipient));
 }
 
+// The badge subquery's `order by` makes the planner choose alerts_unread_index.
 const SELECT_RECIPIENTS = `
   select devices.key as "deviceKey", token, gateway, disabled_reason as "disabledReason",
     throttled_until as "throttledUntil", managers.key as "managerKey", managers.id as "managerId",
     workspace_id as "workspaceId", preferences,
     (select count(*) from (
       select from alerts where alerts.manager_key = managers.key and read_at is null
-      limit ${MAX_BADGE_COUNT}
+      order by job_key limit ${MAX_BADGE_COUNT}
     ) unread) as "badgeCount"
   from devices
   join sessions on sessions.key = devices.session_key

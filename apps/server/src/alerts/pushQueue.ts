@@ -34,6 +34,7 @@ export type PushUpdate =
   | { readonly outcome: PushOutcome; readonly reason: string | null }
   | { readonly dueAt: Date; readonly reason: string | null; readonly wasAttempted: boolean };
 
+// `lateral … limit 1` keeps each join a key lookup, whatever the table sizes were when planned.
 const CLAIM_DUE_PUSHES = `
   with claimed as (
     update pushes set due_at = $3, attempt_count = attempt_count + 1
@@ -49,10 +50,10 @@ const CLAIM_DUE_PUSHES = `
     manager_key as "managerKey", kind, stage_name as "stageName", created_at as "createdAt",
     read_at is not null as "isRead", candidates.id as "candidateId", name as "candidateName",
     grade, fit_score as "fitScore", jobs.key as "jobKey", jobs.id as "jobId", title as "jobTitle"
-  from claimed
-  join alerts on alerts.id = claimed.alert_id
-  join candidates on candidates.key = alerts.candidate_key
-  join jobs on jobs.key = alerts.job_key
+  from claimed,
+    lateral (select * from alerts where id = claimed.alert_id limit 1) alerts,
+    lateral (select * from candidates where key = alerts.candidate_key limit 1) candidates,
+    lateral (select * from jobs where key = alerts.job_key limit 1) jobs
   order by alert_id`;
 
 export async function claimDuePushes(
@@ -69,6 +70,7 @@ export async function claimDuePushes(
   return rows;
 }
 
+// $3 repeats the ids, which bounds the scan of `pushes` under every join strategy.
 const UPDATE_PUSHES = `
   update pushes set
     outcome = input.outcome,
@@ -78,7 +80,7 @@ const UPDATE_PUSHES = `
     finished_at = case when input.outcome is not null then $2::timestamptz end
   from jsonb_to_recordset($1) as
     input(id bigint, outcome text, reason text, "dueAt" timestamptz, "wasAttempted" boolean)
-  where pushes.id = input.id and finished_at is null`;
+  where pushes.id = any($3) and pushes.id = input.id and finished_at is null`;
 
 export async function updatePushes(
   database: Database,
@@ -88,7 +90,7 @@ export async function updatePushes(
   await database.$client.query({
     name: "update-pushes",
     text: UPDATE_PUSHES,
-    values: [JSON.stringify(updates), now],
+    values: [JSON.stringify(updates), now, updates.map(({ id }) => id)],
   });
 }
 

@@ -1,7 +1,13 @@
-import { type AlertKind, HOUR_MS, isAlertEnabled, MINUTE_MS } from "@shortbell/shared";
+import {
+  type AlertKind,
+  HOUR_MS,
+  isAlertEnabled,
+  MINUTE_MS,
+  type Preferences,
+} from "@shortbell/shared";
 import { and, eq, isNull } from "drizzle-orm";
 import { addMilliseconds } from "../clock";
-import { alerts, type GatewayName, managers, pushes } from "../db/schema";
+import { alerts, type GatewayName, pushes } from "../db/schema";
 import type { WorkspaceTransaction } from "../db/workspaceTransaction";
 
 const MAX_EVALUATION_WAIT_MS = MINUTE_MS;
@@ -34,16 +40,19 @@ const INSERT_ALERTS_AND_PUSHES = `
           select from alerts unread
           where unread.job_key = inserted.job_key and unread.manager_key = inserted.manager_key
             and unread.kind = inserted.kind and unread.created_at > $4 and unread.read_at is null
-          limit ${COALESCING_THRESHOLD}
+          order by unread.created_at desc limit ${COALESCING_THRESHOLD}
         ) recent
       ) > ${COALESCING_THRESHOLD} as is_coalesced
     from inserted
+  ), manager_devices as materialized (
+    select manager_key, device.key as device_key, gateway
+    from sessions, lateral (select * from devices where session_key = sessions.key limit 1) device
+    where manager_key = any(array(select distinct manager_key from input))
   ), queued as (
     insert into pushes (alert_id, device_key, gateway, is_coalesced, due_at)
-    select classified.id, devices.key, devices.gateway, is_coalesced, $5
+    select id, device_key, gateway, is_coalesced, $5
     from classified
-    join sessions on sessions.manager_key = classified.manager_key
-    join devices on devices.session_key = sessions.key
+    join manager_devices using (manager_key)
     returning gateway
   )
   select distinct gateway from queued`;
@@ -135,8 +144,14 @@ function notifySenders(
 }
 
 async function listActiveManagers({ database, workspaceId }: WorkspaceTransaction) {
-  return database
-    .select({ key: managers.key, id: managers.id, preferences: managers.preferences })
-    .from(managers)
-    .where(and(eq(managers.workspaceId, workspaceId), eq(managers.isActive, true)));
+  const { rows } = await database.$client.query<{
+    key: number;
+    id: string;
+    preferences: Preferences;
+  }>({
+    name: "select-active-managers",
+    text: "select key, id, preferences from managers where workspace_id = $1 and is_active",
+    values: [workspaceId],
+  });
+  return rows;
 }

@@ -1,6 +1,6 @@
 import { coalesceLiveEvents, type LiveEvent } from "@shortbell/shared";
 import type { ServerContext } from "../context";
-import { acquireLock, runTransaction, type Transaction } from "./database";
+import { runLockedTransaction, type Transaction } from "./database";
 import { type Notification, publishNotifications } from "./notifications";
 
 export interface WorkspaceTransaction {
@@ -24,8 +24,7 @@ export function runWorkspaceTransaction<Result>(
   operation: (transaction: WorkspaceTransaction) => Promise<Result>,
 ): Promise<Result> {
   const topic = `workspace:${workspaceId}` as const;
-  return runTransaction(context.database, async (database) => {
-    await acquireLock(database, topic);
+  return runLockedTransaction(context.database, topic, async (database) => {
     const notifications: Notification[] = [];
     const liveEvents: LiveEvent[] = [];
     const now = context.clock.getNow();

@@ -18,22 +18,32 @@ export interface Application {
   readonly shouldAlert: boolean;
 }
 
-export async function findExistingCandidateIds(
+type CandidateState = "existing" | "deleted";
+
+const SELECT_CANDIDATE_STATES = `
+  select id, 'existing' as state from candidates where workspace_id = $1 and id = any($2)
+  union all
+  select id, 'deleted' from tombstones
+  where workspace_id = $1 and entity = 'candidate' and id = any($2)`;
+
+/** The result has no entry for an id that has never been used. */
+export async function findCandidateStates(
   { database, workspaceId }: WorkspaceTransaction,
   candidateIds: readonly string[],
-): Promise<Set<string>> {
-  const { rows } = await database.$client.query<{ id: string }>({
-    name: "select-candidate-ids",
-    text: "select id from candidates where workspace_id = $1 and id = any($2)",
+): Promise<Map<string, CandidateState>> {
+  const { rows } = await database.$client.query<{ id: string; state: CandidateState }>({
+    name: "select-candidate-states",
+    text: SELECT_CANDIDATE_STATES,
     values: [workspaceId, candidateIds],
   });
-  return new Set(rows.map(({ id }) => id));
+  return new Map(rows.map(({ id, state }) => [id, state]));
 }
 
 const SELECT_JOBS_WITH_COUNTS = `
   select key, id, stages,
     (select coalesce(sum(count), 0) from stage_counts where job_key = jobs.key) as "candidateCount"
-  from jobs where workspace_id = $1 and id = any($2)`;
+  from unnest($2::text[]) job_id,
+    lateral (select * from jobs where workspace_id = $1 and id = job_id limit 1) jobs`;
 
 export async function findJobsWithCounts(
   { database, workspaceId }: WorkspaceTransaction,
@@ -63,15 +73,13 @@ export async function insertApplications(
   if (applications.length === 0) return;
   const { database, workspaceId, now, liveEvents } = transaction;
   const newCandidates = applications.map(({ candidate }) => candidate);
-  const { rows } = await database.$client.query<{ key: number }>({
+  const insertion = database.$client.query<{ key: number }>({
     name: "insert-candidates",
     text: INSERT_CANDIDATES,
     values: [workspaceId, now, JSON.stringify(newCandidates)],
   });
-  await adjustStageCounts(
-    transaction,
-    newCandidates.map(({ jobKey, stageId }) => ({ jobKey, stageId, delta: 1 })),
-  );
+  const deltas = newCandidates.map(({ jobKey, stageId }) => ({ jobKey, stageId, delta: 1 }));
+  const [{ rows }] = await Promise.all([insertion, adjustStageCounts(transaction, deltas)]);
 
   const triggers = zip(applications, rows)
     .filter(([application]) => application.shouldAlert)

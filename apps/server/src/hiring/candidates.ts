@@ -1,5 +1,5 @@
 import { type Candidate, findRejectedStage, rankCandidates } from "@shortbell/shared";
-import { and, eq, isNotNull, type SQL, sql } from "drizzle-orm";
+import { and, type Column, eq, isNotNull, type SQL, sql } from "drizzle-orm";
 import type { Principal } from "../accounts/sessions";
 import type { Queryable } from "../db/database";
 import { type CandidateRow, candidates, type JobRow, jobs, stars } from "../db/schema";
@@ -109,14 +109,14 @@ async function selectCandidates(
       name: candidates.name,
       email: candidates.email,
       source: candidates.source,
-      appliedAt: candidates.appliedAt,
+      appliedAt: formatTimestamp(candidates.appliedAt),
       stageId: candidates.stageId,
       rejectReason: candidates.rejectReason,
       fitScore: candidates.fitScore,
       grade: candidates.grade,
       interviewStatus: candidates.interviewStatus,
       starred: sql<boolean>`${isNotNull(stars.managerKey)}`,
-      updatedAt: candidates.updatedAt,
+      updatedAt: formatTimestamp(candidates.updatedAt),
     })
     .from(candidates)
     .leftJoin(stars, and(eq(stars.candidateKey, candidates.key), eq(stars.managerKey, managerKey)))
@@ -125,13 +125,15 @@ async function selectCandidates(
   const rejectedStageId = findRejectedStage(job.stages)?.id;
   return rows.map((row) => {
     const rejected = row.stageId === rejectedStageId;
-    return {
-      ...row,
+    return Object.assign(row, {
       jobId: job.id,
       rejected,
       rejectReason: rejected ? row.rejectReason : null,
-      appliedAt: row.appliedAt.toISOString(),
-      updatedAt: row.updatedAt.toISOString(),
-    };
+    });
   });
+}
+
+/** Equivalent to `Date#toISOString`, without creating two Date objects for each of 50,000 rows. */
+function formatTimestamp(column: Column) {
+  return sql<string>`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }

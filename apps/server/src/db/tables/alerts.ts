@@ -1,7 +1,7 @@
 import type { AlertKind } from "@shortbell/shared";
 import { sql } from "drizzle-orm";
 import { bigint, boolean, index, integer, pgTable, primaryKey, text } from "drizzle-orm/pg-core";
-import { devices, GATEWAY_NAMES, managers } from "./accounts";
+import { devices, GATEWAY_NAMES } from "./accounts";
 import { defineKey, defineParentKey, defineTimestamp } from "./columns";
 import { candidates, jobs } from "./hiring";
 
@@ -9,9 +9,10 @@ export const alerts = pgTable(
   "alerts",
   {
     id: defineKey(),
-    managerKey: defineParentKey(() => managers.key),
+    /** Not a foreign key: managers are never deleted, and the check slows every insert. */
+    managerKey: bigint({ mode: "number" }).notNull(),
     candidateKey: defineParentKey(() => candidates.key),
-    /** Copied from the candidate for `alerts_unread_by_job_index`. */
+    /** Copied from the candidate for `alerts_unread_index`. */
     jobKey: bigint({ mode: "number" }).notNull(),
     kind: text().$type<AlertKind>().notNull(),
     stageName: text(),
@@ -21,12 +22,9 @@ export const alerts = pgTable(
   (table) => [
     index().on(table.managerKey, table.id),
     index().on(table.candidateKey),
-    index().on(table.createdAt),
+    index().using("brin", table.createdAt),
     index("alerts_unread_index")
-      .on(table.managerKey, table.id)
-      .where(sql`read_at is null`),
-    index("alerts_unread_by_job_index")
-      .on(table.jobKey, table.managerKey, table.kind, table.createdAt)
+      .on(table.managerKey, table.jobKey, table.kind, table.createdAt)
       .where(sql`read_at is null`),
   ],
 );

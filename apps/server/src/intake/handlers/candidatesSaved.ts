@@ -2,7 +2,7 @@ import { findInitialStage, findStage } from "@shortbell/shared";
 import type { WorkspaceTransaction } from "../../db/workspaceTransaction";
 import {
   type Application,
-  findExistingCandidateIds,
+  findCandidateStates,
   findJobsWithCounts,
   insertApplications,
   type JobWithCount,
@@ -17,7 +17,7 @@ import {
 } from "../eventResults";
 import type { EventOf } from "../eventSchemas";
 import { isStale, shouldAlert } from "../eventTiming";
-import { findDeletedIds, insertTombstone, resolveMissingRecord } from "./missingRecords";
+import { insertTombstone, resolveMissingRecord } from "./missingRecords";
 
 const MAX_CANDIDATES_PER_JOB = 50_000;
 
@@ -29,17 +29,17 @@ export async function handleCandidatesSaved(
   events: readonly CandidateSaved[],
 ): Promise<EventResult[]> {
   const candidateIds = events.map(({ data }) => data.id);
-  const existingIds = await findExistingCandidateIds(transaction, candidateIds);
-  const deletedIds = await findDeletedIds(transaction, "candidate", candidateIds);
-  const jobsById = await findJobsWithCounts(
-    transaction,
-    events.map(({ data }) => data.jobId),
-  );
+  const jobIds = events.map(({ data }) => data.jobId);
+  const [statesById, jobsById] = await Promise.all([
+    findCandidateStates(transaction, candidateIds),
+    findJobsWithCounts(transaction, jobIds),
+  ]);
   const applications: Application[] = [];
 
   async function handleEvent(event: CandidateSaved): Promise<EventResult> {
-    if (deletedIds.has(event.data.id)) return STALE;
-    if (existingIds.has(event.data.id)) return updateDetails(transaction, event);
+    const state = statesById.get(event.data.id);
+    if (state === "deleted") return STALE;
+    if (state === "existing") return updateDetails(transaction, event);
     const job = jobsById.get(event.data.jobId);
     if (!job) return resolveMissingJob(transaction, event);
 

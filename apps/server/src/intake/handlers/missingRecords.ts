@@ -1,4 +1,4 @@
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 import { tombstones, workspaces } from "../../db/schema";
 import type { WorkspaceTransaction } from "../../db/workspaceTransaction";
 import { createRetryResult, type EventResult, STALE } from "../eventResults";
@@ -14,30 +14,20 @@ export async function hasWorkspace({
   return (await database.$count(workspaces, eq(workspaces.id, workspaceId))) > 0;
 }
 
-export async function findDeletedIds(
-  { database, workspaceId }: WorkspaceTransaction,
-  entity: Entity,
-  ids: readonly string[],
-): Promise<Set<string>> {
-  const rows = await database
-    .select({ id: tombstones.id })
-    .from(tombstones)
-    .where(
-      and(
-        eq(tombstones.workspaceId, workspaceId),
-        eq(tombstones.entity, entity),
-        inArray(tombstones.id, ids),
-      ),
-    );
-  return new Set(rows.map(({ id }) => id));
-}
-
 export async function isDeleted(
-  transaction: WorkspaceTransaction,
+  { database, workspaceId }: WorkspaceTransaction,
   entity: Entity,
   id: string,
 ): Promise<boolean> {
-  return (await findDeletedIds(transaction, entity, [id])).has(id);
+  const tombstoneCount = await database.$count(
+    tombstones,
+    and(
+      eq(tombstones.workspaceId, workspaceId),
+      eq(tombstones.entity, entity),
+      eq(tombstones.id, id),
+    ),
+  );
+  return tombstoneCount > 0;
 }
 
 /** Returns false when the id already had a tombstone. */
