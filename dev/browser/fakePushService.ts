@@ -1,5 +1,5 @@
 import type { PushNotification, PushPermission, PushService } from "@shortbell/app/ports";
-import { LAUNCH_URL } from "./launchUrl";
+import { LAUNCH_OPTIONS } from "./launchUrl";
 import { showBanner } from "./systemUi";
 
 export const PERMISSION_STORAGE_KEY = "fake/push-permission";
@@ -49,14 +49,14 @@ export function createFakePushService() {
       localStorage.setItem(TOKEN_STORAGE_KEY, token);
       return {
         token,
-        platform: LAUNCH_URL.searchParams.get("platform") === "android" ? "android" : "ios",
+        platform: LAUNCH_OPTIONS.get("platform") === "android" ? "android" : "ios",
       };
     },
     unregister: async () => localStorage.removeItem(TOKEN_STORAGE_KEY),
     // This fake never rotates its token.
     onTokenChange: () => () => {},
     onOpen(listener) {
-      const launchData = LAUNCH_URL.searchParams.get("tap");
+      const launchData = LAUNCH_OPTIONS.get("tap");
       if (launchData)
         listener({ id: "launch", deliveryTime: Date.now(), data: JSON.parse(launchData) });
       return addListener(openListeners, listener);

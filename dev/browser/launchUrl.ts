@@ -1,8 +1,10 @@
+const LAUNCH_URL = new URL(location.href);
+
 /**
- * The URL that the page was opened with. `?tap=<push data JSON>` simulates a launch from a
- * notification, and `?platform=android` registers with FCM instead of APNs.
+ * `#tap=<push data JSON>` simulates a launch from a notification, and `#platform=android`
+ * registers with FCM instead of APNs.
  */
-export const LAUNCH_URL = new URL(location.href);
+export const LAUNCH_OPTIONS = new URLSearchParams(LAUNCH_URL.hash.slice(1));
 
 /** Opening the page at a candidate's path acts as the equivalent shortbell:// link. */
 export const LAUNCH_LINK = LAUNCH_URL.pathname.includes("/candidates/")

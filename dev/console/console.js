@@ -18,7 +18,7 @@ async function runAction(name) {
 
 function launchApp(query = {}) {
   lockScreen.hidden = true;
-  appFrame.src = `${appUrl}/?${new URLSearchParams(query)}`;
+  appFrame.src = `${appUrl}/#${new URLSearchParams(query)}`;
 }
 
 function terminateApp() {

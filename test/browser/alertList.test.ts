@@ -34,7 +34,7 @@ test("opening a candidate from the pipeline clears that alert's tray entry and b
   device,
   openDevice,
 }) => {
-  const secondDevice = await openDevice("/?platform=android");
+  const secondDevice = await openDevice("/#platform=android");
   await secondDevice.signIn();
   await hideBanners(device);
   await server.intake.sendEvents(buildCandidates(2));

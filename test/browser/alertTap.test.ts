@@ -11,7 +11,7 @@ import {
 import { expect, test } from "./fixtures";
 
 const GONE_MESSAGE = "This candidate is no longer available.";
-const getLaunchPath = (data) => `/?${new URLSearchParams({ tap: JSON.stringify(data) })}`;
+const getLaunchPath = (data) => `/#${new URLSearchParams({ tap: JSON.stringify(data) })}`;
 
 async function expectBackStack(device) {
   await device.tapButton("Back");
@@ -33,7 +33,7 @@ for (const platform of ["ios", "android"]) {
     server,
     openDevice,
   }) => {
-    const device = await openDevice(`/?platform=${platform}`);
+    const device = await openDevice(`/#platform=${platform}`);
     await device.signIn();
     await server.intake.sendEvents([
       buildCandidate({}, { silent: true }),
