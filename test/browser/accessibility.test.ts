@@ -69,6 +69,7 @@ for (const colorScheme of ["light", "dark"]) {
     await visitAndCheck(/Mai Tran/, "Summary");
     await visitAndCheck("Interview", "1:30");
     await visitAndCheck("Resume report", "Strengths");
+    await visitAndCheck("Advance", "Undo");
     await visitAndCheck("Pass", "Reason (optional)");
   });
 }

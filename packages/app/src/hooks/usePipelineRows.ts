@@ -7,7 +7,6 @@ import {
 } from "@shortbell/shared";
 import { useMemo } from "react";
 import { applyActionsToCandidate } from "../state/actions/actions";
-import { useNowMs } from "./useNowMs";
 import { useSessionScope } from "./useRuntime";
 
 export interface PipelineRow {
@@ -20,9 +19,9 @@ export interface PipelineRow {
 export function usePipelineRows(
   candidates: readonly Candidate[],
   filters: CandidateFilters,
+  nowMs: number,
 ): PipelineRow[] {
   const actions = useValue(useSessionScope().actionQueue.actions$);
-  const nowMs = useNowMs();
   const rankedCandidates = useMemo(() => rankCandidates(candidates), [candidates]);
   return rankedCandidates
     .map((candidate, index) => ({

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { CandidateEvidence } from "../components/candidate/CandidateEvidence";
 import { CandidateHeader } from "../components/candidate/CandidateHeader";
 import { DecisionBar } from "../components/candidate/DecisionBar";
@@ -18,7 +19,9 @@ export function CandidateScreen() {
   const params = useRouteParams<CandidateRouteParams>();
   const { query, isGone, candidate, detail } = useCandidate(params);
   const job = useJob(candidate?.jobId ?? params.jobId).data;
-  useMarkCandidateRead(params, detail !== undefined);
+  // The name and grade are painted first, and the rest in the next frame.
+  const isBodyRendered = useDeferredValue(true, false);
+  useMarkCandidateRead(params, isBodyRendered && detail !== undefined);
 
   function renderBody() {
     if (isGone)
@@ -47,8 +50,10 @@ export function CandidateScreen() {
         {candidate && <StarButton candidate={candidate} />}
       </NavigationBar>
       {candidate && <CandidateHeader candidate={candidate} job={job} />}
-      {renderBody()}
-      {candidate && job && <DecisionBar candidate={candidate} stages={job.stages} />}
+      {isBodyRendered && renderBody()}
+      {isBodyRendered && candidate && job && (
+        <DecisionBar candidate={candidate} stages={job.stages} />
+      )}
     </Screen>
   );
 }

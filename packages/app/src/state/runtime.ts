@@ -9,10 +9,16 @@ export type Runtime = ReturnType<typeof startRuntime>;
 export function startRuntime(services: Services) {
   const lifetime = new AbortController();
   const context = createAppContext(services, lifetime.signal);
-  return {
-    ...context,
-    navigationTarget: createNavigationTargetStore(context),
-    sessions: createSessionStore(context),
-    stop: () => lifetime.abort(),
-  };
+  const navigationTarget = createNavigationTargetStore(context);
+  const sessions = createSessionStore(context);
+
+  // At a launch from a tap, this request runs while the fonts load and the navigator mounts.
+  sessions.status$.onChange(() => {
+    const cache = sessions.getScope()?.cache;
+    const candidateId = navigationTarget.target$.peek()?.candidate?.candidateId;
+    if (cache && candidateId)
+      void cache.queryClient.prefetchQuery(cache.queries.getCandidate(candidateId));
+  });
+
+  return { ...context, navigationTarget, sessions, stop: () => lifetime.abort() };
 }

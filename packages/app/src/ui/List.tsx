@@ -1,4 +1,5 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
+import { isEqual } from "es-toolkit";
 import { type ReactElement, type Ref, useState } from "react";
 import { RefreshControl, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -53,6 +54,7 @@ export function List<Item>({
       keyExtractor={getKey}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
       estimatedItemSize={estimatedItemHeight}
+      itemsAreEqual={isEqual}
       recycleItems
       style={LIST_STYLE}
       ListHeaderComponent={header && <View style={styles.item}>{header}</View>}

@@ -5,7 +5,7 @@ import { type ReactNode, useEffect } from "react";
 import { View, type ViewProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Row } from "./Layout";
-import { FLOATING_SHADOW, RADII, SPACING } from "./tokens";
+import { RADII, SPACING } from "./tokens";
 
 // From the bottom edge up, a screen is overlaid by its bar and then by the app's notices.
 
@@ -49,7 +49,11 @@ export function Notice({ style, ...props }: ViewProps) {
 /** Ends scrollable content, so that its last row can scroll clear of the overlays. */
 export function OverlaySpacer() {
   const overlayHeight = useValue(() => getBarOffset() + noticesHeight$.get());
-  return <View style={styles.spacer(overlayHeight)} />;
+  return (
+    <View style={styles.spacer}>
+      <View style={{ height: overlayHeight }} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create(({ colors }, runtime) => ({
@@ -63,12 +67,10 @@ const styles = StyleSheet.create(({ colors }, runtime) => ({
     borderRadius: RADII.full,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.line,
-    backgroundColor: colors.card,
-    boxShadow: FLOATING_SHADOW,
+    backgroundColor: colors.raised,
+    boxShadow: `0 6px 20px ${colors.shadow}`,
   },
   bar: { height: BAR_HEIGHT, paddingHorizontal: SPACING.sm },
   notices: { gap: SPACING.sm },
-  spacer: (overlayHeight: number) => ({
-    height: runtime.insets.bottom + SPACING.xl + overlayHeight,
-  }),
+  spacer: { paddingBottom: runtime.insets.bottom + SPACING.xl },
 }));

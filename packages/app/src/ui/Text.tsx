@@ -31,6 +31,7 @@ const styles = StyleSheet.create(({ colors }) => ({
     ...TYPOGRAPHY[variant],
     color: colors[color],
     textAlign: "left",
+    minWidth: 0,
   }),
   numeric: { fontVariant: ["tabular-nums"] },
 }));

@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { THEMES, TONES } from "./tokens";
 
-const SURFACES = ["page", "card", "well", "brandFill"];
+const SURFACES = ["page", "card", "well", "raised", "brandFill"];
 const TEXT_PAIRS = [
   ...["text", "secondaryText", "tertiaryText", "brand", "danger"].flatMap((text) =>
     SURFACES.map((surface) => [text, surface]),

@@ -2,6 +2,8 @@ const lightColors = {
   page: "#F7F5F4",
   card: "#FFFFFF",
   well: "#EEEAE9",
+  raised: "#FFFFFF",
+  shadow: "#100D1024",
   line: "#E0DADA",
   outline: "#8A8187",
   text: "#1F1A1E",
@@ -29,6 +31,8 @@ const darkColors: typeof lightColors = {
   page: "#100D10",
   card: "#1B171B",
   well: "#272127",
+  raised: "#312931",
+  shadow: "#000000B3",
   line: "#352E35",
   outline: "#7D737B",
   text: "#F1ECEF",
@@ -69,7 +73,6 @@ export type Tone = (typeof TONES)[number];
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADII = { sm: 8, md: 12, lg: 16, xl: 24, full: 999 } as const;
 export const TOUCH_TARGET_SIZE = 44;
-export const FLOATING_SHADOW = "0 6px 20px rgba(16, 13, 16, 0.14)";
 
 export const FONTS = {
   regular: "PlusJakartaSans_400Regular",

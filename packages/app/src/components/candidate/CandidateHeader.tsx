@@ -28,7 +28,7 @@ export function CandidateHeader({
           numberOfLines={2}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
-          {joinDetails(job?.title ?? "", stageName, candidate.rejectReason ?? "")}
+          {joinDetails(stageName, candidate.rejectReason ?? "", job?.title ?? "")}
         </Text>
       </Column>
       {candidate.fitScore === null ? (

@@ -9,7 +9,6 @@ import {
 import { router } from "expo-router";
 import { useRef } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { useNowMs } from "../../hooks/useNowMs";
 import { useSessionScope } from "../../hooks/useRuntime";
 import { Card, Column } from "../../ui/Layout";
 import { SwipeRow } from "../../ui/SwipeRow";
@@ -27,12 +26,13 @@ interface Props {
   readonly candidate: Candidate;
   readonly rank: number | null;
   readonly stages: readonly Stage[];
+  readonly nowMs: number;
   readonly onGestureChange: (gesture: Gesture, isActive: boolean) => void;
 }
 
-export function CandidateRow({ candidate, rank, stages, onGestureChange }: Props) {
+export function CandidateRow({ candidate, rank, stages, nowMs, onGestureChange }: Props) {
   const { decisions } = useSessionScope();
-  const nowMs = useNowMs();
+
   const isSwipingRef = useRef(false);
   const { id, jobId, name, grade, fitScore, stageId, source, appliedAt } = candidate;
 

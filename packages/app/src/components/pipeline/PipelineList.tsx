@@ -3,6 +3,7 @@ import { type CandidateFilters, DEFAULT_FILTERS, type Job } from "@shortbell/sha
 import { isEqual } from "es-toolkit";
 import { useRef, useState } from "react";
 import { useMarkJobSeen } from "../../hooks/useJobs";
+import { useNowMs } from "../../hooks/useNowMs";
 import { usePipelineRows } from "../../hooks/usePipelineRows";
 import { useIsOnline, useSessionScope } from "../../hooks/useRuntime";
 import type { Pipeline } from "../../state/cache/queries";
@@ -29,7 +30,8 @@ export function PipelineList({
     pipeline.candidates,
     activeGestures.press || activeGestures.swipe,
   );
-  const rows = usePipelineRows(candidates, filters);
+  const nowMs = useNowMs();
+  const rows = usePipelineRows(candidates, filters, nowMs);
   useMarkJobSeen(job);
 
   function changeFilters(change: Partial<CandidateFilters>) {
@@ -67,6 +69,7 @@ export function PipelineList({
             candidate={candidate}
             rank={rank}
             stages={job.stages}
+            nowMs={nowMs}
             onGestureChange={handleGestureChange}
           />
         )}

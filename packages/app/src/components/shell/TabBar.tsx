@@ -56,7 +56,7 @@ const styles = StyleSheet.create(({ colors }) => ({
     height: 50,
     alignItems: "center",
     borderRadius: RADII.full,
-    backgroundColor: isSelected ? colors.brandFill : colors.card,
+    backgroundColor: isSelected ? colors.brandFill : colors.raised,
   }),
   badge: {
     position: "absolute",

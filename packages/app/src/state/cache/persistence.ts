@@ -59,14 +59,23 @@ function startSaving(
 ) {
   let storedEntries = restoredEntries;
   const changedQueries = new Set<Query>();
+  const savedData = new Map(
+    queryClient
+      .getQueryCache()
+      .getAll()
+      .map((query) => [query, query.state.data]),
+  );
   const openTimesMs = new Map<string, number>();
 
   function saveChanges() {
     const entries = new Map(storedEntries);
     const changedData = new Map<string, unknown>();
     for (const query of changedQueries) {
-      const { data, byteCount } = prepareForStorage(query.state.data);
       const key = getStorageKey(query);
+      // A refetch that returns equal data keeps the same reference.
+      if (entries.has(key) && savedData.get(query) === query.state.data) continue;
+      savedData.set(query, query.state.data);
+      const { data, byteCount } = prepareForStorage(query.state.data);
       const openedAtMs = entries.get(key)?.openedAtMs ?? getOpenTimeMs(query);
       entries.set(key, { queryKey: query.queryKey.map(String), byteCount, openedAtMs });
       changedData.set(key, data);

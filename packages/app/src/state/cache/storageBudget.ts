@@ -1,4 +1,4 @@
-import { type AlertPage, rankCandidates } from "@shortbell/shared";
+import { type AlertPage, type Candidate, rankCandidates } from "@shortbell/shared";
 import type { InfiniteData } from "@tanstack/react-query";
 import { takeWhile } from "es-toolkit";
 import type { Pipeline } from "./queries";
@@ -9,19 +9,21 @@ export const MAX_VALUE_BYTES = 1_800_000;
 export const MAX_TOTAL_BYTES = 4_000_000;
 const RETAINED_ALERT_PAGE_COUNT = 4;
 
-export function countJsonBytes(value: unknown): number {
-  return new TextEncoder().encode(JSON.stringify(value)).length;
+const candidateByteCounts = new WeakMap<Candidate, number>();
+
+/** An upper bound of the UTF-8 size: 3 bytes for each non-ASCII code unit. */
+function countJsonBytes(value: unknown): number {
+  const json = JSON.stringify(value);
+  return json.length + 2 * (json.match(/[\u0080-\uffff]/g)?.length ?? 0);
 }
 
 /** Reduces a query's data to what is stored. The result can still exceed MAX_VALUE_BYTES. */
 export function prepareForStorage(data: unknown): { data: unknown; byteCount: number } {
+  if (hasProperty<Pipeline>(data, "candidates")) return preparePipeline(data);
   const trimmedData = hasProperty<InfiniteData<AlertPage>>(data, "pages")
     ? trimAlertPages(data)
     : data;
-  const byteCount = countJsonBytes(trimmedData);
-  if (byteCount <= MAX_VALUE_BYTES || !hasProperty<Pipeline>(data, "candidates"))
-    return { data: trimmedData, byteCount };
-  return { data: truncatePipeline(data), byteCount: MAX_VALUE_BYTES };
+  return { data: trimmedData, byteCount: countJsonBytes(trimmedData) };
 }
 
 export function trimAlertPages<PageParam>({
@@ -48,13 +50,21 @@ export function selectWithinBudget<Entry extends { byteCount: number; openedAtMs
   return selectedEntries;
 }
 
-function truncatePipeline(pipeline: Pipeline): Pipeline {
+function preparePipeline(pipeline: Pipeline): { data: Pipeline; byteCount: number } {
   let byteCount = countJsonBytes({ ...pipeline, candidates: [] });
   const candidates = takeWhile(rankCandidates(pipeline.candidates), (candidate) => {
-    byteCount += countJsonBytes(candidate) + ",".length;
+    byteCount += countCandidateBytes(candidate) + ",".length;
     return byteCount <= MAX_VALUE_BYTES;
   });
-  return { candidates, isTruncated: true };
+  const isTruncated = pipeline.isTruncated || candidates.length < pipeline.candidates.length;
+  return { data: { candidates, isTruncated }, byteCount: Math.min(byteCount, MAX_VALUE_BYTES) };
+}
+
+/** Memoized, because a save after one star would otherwise measure every row again. */
+function countCandidateBytes(candidate: Candidate): number {
+  const byteCount = candidateByteCounts.get(candidate) ?? countJsonBytes(candidate);
+  candidateByteCounts.set(candidate, byteCount);
+  return byteCount;
 }
 
 function hasProperty<Type extends object>(value: unknown, property: keyof Type): value is Type {
