@@ -151,6 +151,34 @@ test("a live change updates one row without a list download, once the pointer is
   expect(requestUrls.filter((url) => url.endsWith("/jobs/j1/candidates"))).toEqual([]);
 });
 
+test("a pass that is confirmed while the pointer is on another row stays applied", async ({
+  server,
+  device,
+}) => {
+  await device.setOffline(true);
+  await device.swipeRow(/Amara/, -150);
+  await expect.poll(() => listNames(device)).toEqual(["Jon", "Kenji", "Noor"]);
+  await device.startSwipe(/Kenji/, 50);
+  await device.setOffline(false);
+  await expect.poll(() => server.queryRows("select from stage_changes")).toHaveLength(1);
+  await device.page.waitForTimeout(300);
+  expect(await listNames(device)).toEqual(["Jon", "Kenji", "Noor"]);
+});
+
+test("offline, the candidate screen shows the pipeline's stage when that is newer", async ({
+  server,
+  device,
+}) => {
+  await device.tapButton(/Kenji/);
+  await expect(device.getText("Reasons from evidence.")).toBeVisible();
+  await device.tapButton("Back");
+  await server.intake.sendEvents([buildMove({ id: "kenji", stageId: "onsite" })]);
+  await expect(device.getButton(/Kenji.*Onsite/)).toBeVisible();
+  await device.setOffline(true);
+  await device.tapButton(/Kenji/);
+  await expect(device.getButton("Stage: Onsite")).toBeVisible();
+});
+
 test("a refused action is reported and does not block the next one", async ({ server, device }) => {
   await device.setOffline(true);
   await device.getByRole("checkbox", "Star Jon").click();

@@ -6,7 +6,9 @@ import {
   findHeading,
   launchApp,
   launchSignedIn,
+  openAccountTab,
   pressControl,
+  setAppState,
   signIn,
   tapNotification,
   terminateApp,
@@ -42,7 +44,7 @@ beforeEach(launchSignedIn);
 
 describe("a tap", () => {
   test("in a running app builds Jobs > Pipeline > Candidate", async () => {
-    await pressControl("Account", "tab");
+    await openAccountTab();
     await tapNotification(buildNotification());
     await expectCandidateStack();
   });
@@ -76,7 +78,7 @@ describe("a tap", () => {
   test.each([[{}], [{ data: { url: "/account" } }]])(
     "with the content %j opens Jobs",
     async (content) => {
-      await pressControl("Account", "tab");
+      await openAccountTab();
       const notification = buildNotification();
       await tapNotification({ ...notification, request: { ...notification.request, content } });
       expect(findHeading("Jobs")).toBeOnTheScreen();
@@ -115,8 +117,16 @@ describe("a link", () => {
     await expectCandidateStack();
   });
 
+  test("that recreates the activity in a running process builds the same stack once", async () => {
+    system.launchUrl = LINK;
+    await setAppState("active");
+    await expectCandidateStack();
+    await setAppState("active");
+    expect(findHeading("Jobs")).toBeOnTheScreen();
+  });
+
   test("that is malformed opens Jobs", async () => {
-    await pressControl("Account", "tab");
+    await openAccountTab();
     await openLink("shortbell://jobs/%/candidates/%00");
     expect(findHeading("Jobs")).toBeOnTheScreen();
   });
@@ -140,6 +150,18 @@ describe("the tray", () => {
     app.backend.raiseSampleAlert();
     await tapNotification(buildNotification());
     expect([...system.tray.keys()]).toEqual(["2"]);
+  });
+
+  test("keeps a coalesced notification while its job has other unread alerts", async () => {
+    const notification = buildNotification({ alertId: 1, isCoalesced: true });
+    system.tray.set(notification.request.identifier, notification);
+    app.backend.raiseSampleAlert();
+    app.backend.raiseSampleAlert();
+    await tapNotification(buildNotification());
+    expect(system.tray.size).toBe(1);
+    await tapNotification(buildNotification({ alertId: 2, candidateId: "jon-lindqvist" }));
+    await advanceTime();
+    expect(system.tray.size).toBe(0);
   });
 
   test("and badge are left alone while the unread count is loading", async () => {

@@ -7,16 +7,12 @@ import { SAMPLE_LOGIN } from "@shortbell/dev/sample/logins";
 import { createInMemoryBackend } from "@shortbell/standalone/inMemoryBackend";
 import { mapValues } from "es-toolkit";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
-import { AppState, DeviceEventEmitter, ScrollView } from "react-native";
+import { AppState, DeviceEventEmitter, Platform, ScrollView } from "react-native";
 import { emitNativeEvent, resetSystem, system } from "./nativeModules";
 import { buildResponse } from "./notifications";
 
 /** Drives the real routes and adapters. Only the backend and the native modules are fakes. */
 export const app = { backend: null, api: null, runtime: null, isSessionExpired: false };
-
-// The router's testing library replaces this with a function that never reports a link.
-jest.requireMock("expo-linking").addEventListener =
-  jest.requireActual("expo-linking").addEventListener;
 
 beforeEach(async () => {
   jest.useFakeTimers();
@@ -82,6 +78,9 @@ export async function pressControl(name, role = "button") {
   await advanceTime();
 }
 
+export const openAccountTab = () =>
+  pressControl("Account", Platform.select({ ios: "button", android: "tab" }));
+
 export async function signIn() {
   app.isSessionExpired = false;
   fireEvent.changeText(screen.getByLabelText("Email"), SAMPLE_LOGIN.email);
@@ -90,7 +89,7 @@ export async function signIn() {
 }
 
 export async function signOut() {
-  await pressControl("Account", "tab");
+  await openAccountTab();
   await pressControl("Sign out");
 }
 

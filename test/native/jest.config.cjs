@@ -10,6 +10,7 @@ function createProject(platform) {
     roots: ["<rootDir>/test/native"],
     testMatch: ["**/*.test.ts"],
     setupFiles: ["<rootDir>/test/native/mockNativeModules.ts"],
+    setupFilesAfterEnv: ["<rootDir>/test/native/restoreLinkEvents.ts"],
     transform: {
       "\\.m?[jt]sx?$": [
         "babel-jest",

@@ -85,7 +85,10 @@ export const nativeModules = {
     getPushNotificationServiceEnvironmentAsync: async () => system.apnsEntitlement,
   },
   ExpoCrypto: { randomUUID: () => crypto.randomUUID() },
-  ExpoLinking: createModule({ getLinkingURL: () => system.launchUrl }),
+  ExpoLinking: createModule({
+    getLinkingURL: () => system.launchUrl,
+    clearInitialURL: () => (system.launchUrl = null),
+  }),
   ExpoAudio: {
     AudioPlayer,
     AudioRecorder: Object.assign(jest.fn(), { prototype: {} }),

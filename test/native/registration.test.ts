@@ -8,6 +8,7 @@ import {
   findHeading,
   launchApp,
   launchSignedIn,
+  openAccountTab,
   pressControl,
   setAppState,
   signIn,
@@ -53,7 +54,7 @@ test.each([
 test("permission granted in system settings hides the banner and registers on return", async () => {
   system.permission = { granted: false, status: "denied", canAskAgain: false };
   await launchSignedIn();
-  await pressControl("Account", "tab");
+  await openAccountTab();
   await pressControl("Notifications");
   expect(screen.getByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
   expect(listRegisteredTokens()).toEqual([]);

@@ -1,4 +1,5 @@
 import { useValue } from "@legendapp/state/react";
+import type { Candidate } from "@shortbell/shared";
 import { useQuery } from "@tanstack/react-query";
 import { applyActionsToCandidate } from "../state/actions/actions";
 import type { CandidateRouteParams } from "../state/alerts/navigationTarget";
@@ -16,7 +17,7 @@ export function useCandidate({ jobId, candidateId, origin }: CandidateRouteParam
   });
 
   const isGone = query.data === null;
-  const confirmedCandidate = isGone ? undefined : (query.data?.candidate ?? pipelineRow);
+  const confirmedCandidate = isGone ? undefined : selectNewer(query.data?.candidate, pipelineRow);
   const predatesAlert =
     origin === "interview_completed" &&
     !query.data?.interview &&
@@ -28,4 +29,10 @@ export function useCandidate({ jobId, candidateId, origin }: CandidateRouteParam
     candidate: confirmedCandidate && applyActionsToCandidate(confirmedCandidate, actions),
     detail: predatesAlert ? undefined : (query.data ?? undefined),
   };
+}
+
+/** Either copy can be stale, and Advance from a stale stage would move the candidate backwards. */
+function selectNewer(fromDetail: Candidate | undefined, fromPipeline: Candidate | undefined) {
+  if (!fromDetail || !fromPipeline) return fromDetail ?? fromPipeline;
+  return fromPipeline.updatedAt > fromDetail.updatedAt ? fromPipeline : fromDetail;
 }

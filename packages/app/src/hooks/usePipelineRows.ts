@@ -23,10 +23,14 @@ export function usePipelineRows(
 ): PipelineRow[] {
   const actions = useValue(useSessionScope().actionQueue.actions$);
   const rankedCandidates = useMemo(() => rankCandidates(candidates), [candidates]);
-  return rankedCandidates
-    .map((candidate, index) => ({
-      candidate: applyActionsToCandidate(candidate, actions),
-      rank: candidate.fitScore === null ? null : index + 1,
-    }))
-    .filter(({ candidate }) => matchesFilters(candidate, filters, nowMs));
+  return useMemo(
+    () =>
+      rankedCandidates
+        .map((candidate, index) => ({
+          candidate: applyActionsToCandidate(candidate, actions),
+          rank: candidate.fitScore === null ? null : index + 1,
+        }))
+        .filter(({ candidate }) => matchesFilters(candidate, filters, nowMs)),
+    [rankedCandidates, actions, filters, nowMs],
+  );
 }

@@ -117,7 +117,7 @@ function SessionNotices() {
           tone="info"
           icon="log-out-outline"
           title="Signed out on this phone"
-          description="Shortbell will finish signing you out when it reconnects."
+          description="Open Shortbell once you are back online to finish. Until then, an alert may still arrive."
         />
       )}
     </>

@@ -8,6 +8,7 @@ const LOAD_TIMEOUT_MS = 20 * SECOND_MS;
 export function createAudioPlayer(): AudioPlayer {
   const player = Audio.createAudioPlayer(null, { updateInterval: STATUS_INTERVAL_MS });
   player.shouldCorrectPitch = true;
+  repeatPlayOnResume(player);
   let hasLockScreenControls = false;
 
   function showLockScreenControls(metadata: Audio.AudioMetadata) {
@@ -58,6 +59,20 @@ export function createAudioPlayer(): AudioPlayer {
       return () => subscription.remove();
     },
   };
+}
+
+/**
+ * Playback also resumes natively, after a seek, a call or Play on the lock screen. Only `play`
+ * requests Android's audio focus again and restores the selected speed on iOS.
+ */
+function repeatPlayOnResume(player: Audio.AudioPlayer): void {
+  let wasPlaying = false;
+  player.addListener("playbackStatusUpdate", ({ playing, isBuffering }) => {
+    const isPlaying = playing && !isBuffering;
+    const hasResumed = isPlaying && !wasPlaying;
+    wasPlaying = isPlaying;
+    if (hasResumed && player.playing) player.play();
+  });
 }
 
 function waitUntilLoaded(player: Audio.AudioPlayer): Promise<void> {

@@ -8,7 +8,15 @@ export const systemService: SystemService = {
   onOnlineChange(listener) {
     // The default reachability check polls a Google server.
     NetInfo.configure({ reachabilityShouldRun: () => false });
-    return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+    const unsubscribe = NetInfo.addEventListener(({ isConnected }) =>
+      listener(isConnected !== false),
+    );
+    // iOS reports no network change to a suspended app.
+    const activation = addActivationListener(() => void NetInfo.refresh());
+    return () => {
+      unsubscribe();
+      activation.remove();
+    };
   },
 
   onForegroundChange(listener) {
@@ -21,10 +29,19 @@ export const systemService: SystemService = {
   },
 
   onLinkOpen(listener) {
-    const launchUrl = Linking.getLinkingURL();
-    if (launchUrl) listener(launchUrl);
-    const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
-    return () => subscription.remove();
+    function handleUrl(url: string | null) {
+      if (!url) return;
+      Linking.clearInitialURL();
+      listener(url);
+    }
+    handleUrl(Linking.getLinkingURL());
+    const subscription = Linking.addEventListener("url", ({ url }) => handleUrl(url));
+    // Android emits no event for a link that recreates the activity in a running process.
+    const activation = addActivationListener(() => handleUrl(Linking.getLinkingURL()));
+    return () => {
+      subscription.remove();
+      activation.remove();
+    };
   },
 
   openSettings: () => Linking.openSettings(),
@@ -36,3 +53,9 @@ export const systemService: SystemService = {
 
   createUuid: randomUUID,
 };
+
+function addActivationListener(listener: () => void) {
+  return AppState.addEventListener("change", (state) => {
+    if (state === "active") listener();
+  });
+}

@@ -1,4 +1,10 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { TOUCH_TARGET_SIZE } from "./tokens";
 
@@ -7,10 +13,12 @@ export interface TouchableProps extends PressableProps {
 }
 
 /** The base of every control: a role, the minimum touch size, and pressed and disabled states. */
-export function Touchable({ style, ...props }: TouchableProps) {
+export function Touchable({ role = "button", style, ...props }: TouchableProps) {
+  // iOS has no accessibility trait for a tab, so VoiceOver would read it as plain text.
+  const platformRole = role === "tab" && Platform.OS === "ios" ? "button" : role;
   return (
     <Pressable
-      role="button"
+      role={platformRole}
       style={({ pressed }) => [
         styles.target,
         style,

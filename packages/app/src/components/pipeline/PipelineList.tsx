@@ -25,13 +25,11 @@ export function PipelineList({
   const listRef = useRef<LegendListRef>(null);
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [activeGestures, setActiveGestures] = useState({ press: false, swipe: false });
-  // A live change must not move a row while a finger is on it.
-  const candidates = useFrozenValue(
-    pipeline.candidates,
-    activeGestures.press || activeGestures.swipe,
-  );
+  const { candidates } = pipeline;
   const nowMs = useNowMs();
-  const rows = usePipelineRows(candidates, filters, nowMs);
+  const currentRows = usePipelineRows(candidates, filters, nowMs);
+  // A live change must not move a row while a finger is on it.
+  const rows = useFrozenValue(currentRows, activeGestures.press || activeGestures.swipe);
   useMarkJobSeen(job);
 
   function changeFilters(change: Partial<CandidateFilters>) {

@@ -18,10 +18,9 @@ import { SPACING } from "../../ui/tokens";
 import { Touchable } from "../../ui/Touchable";
 import { expandedCandidateId$ } from "./MiniPlayer";
 import { PlayButton } from "./PlayButton";
-import { Scrubber } from "./Scrubber";
+import { Scrubber, SKIP_SECONDS } from "./Scrubber";
 
 const SPEEDS = [0.75, 1, 1.25, 1.5, 1.75, 2];
-const SKIP_SECONDS = 15;
 
 interface Props {
   readonly track: Track;

@@ -2,15 +2,18 @@ import { useValue } from "@legendapp/state/react";
 import Slider from "@react-native-community/slider";
 import { SECOND_MS } from "@shortbell/shared";
 import { useState } from "react";
+import type { AccessibilityActionEvent } from "react-native";
 import { useSessionScope } from "../../hooks/useRuntime";
 import type { Track } from "../../state/playback/player";
-import { Row } from "../../ui/Layout";
+import { Column, Row } from "../../ui/Layout";
 import { COMPACT_FONT_SCALE, Text } from "../../ui/Text";
 import { TOUCH_TARGET_SIZE } from "../../ui/tokens";
 import { useColors } from "../../ui/useColors";
 import { formatPlaybackTime } from "../formatting";
 
-const SLIDER_STYLE = { flex: 1, height: TOUCH_TARGET_SIZE };
+export const SKIP_SECONDS = 15;
+const SLIDER_STYLE = { minHeight: TOUCH_TARGET_SIZE };
+const ADJUSTMENT_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 export function Scrubber({ track }: { readonly track: Track }) {
   const { player, progress } = useSessionScope();
@@ -27,32 +30,47 @@ export function Scrubber({ track }: { readonly track: Track }) {
     setDrag(null);
   }
 
+  function adjustPosition({ nativeEvent }: AccessibilityActionEvent) {
+    const offsetSeconds = nativeEvent.actionName === "increment" ? SKIP_SECONDS : -SKIP_SECONDS;
+    player.seekTo(track, (positionSeconds + offsetSeconds) * SECOND_MS);
+  }
+
   return (
     <Row>
       <Clock seconds={drag?.currentSeconds ?? positionSeconds} />
-      <Slider
+      {/* The native slider reports no completed drag for a screen reader's adjustment. */}
+      <Column
+        isFlexible
+        accessible
+        role="slider"
+        accessibilityActions={ADJUSTMENT_ACTIONS}
+        onAccessibilityAction={adjustPosition}
         aria-label="Position"
         aria-valuemin={0}
         aria-valuemax={durationSeconds}
         aria-valuenow={positionSeconds}
         aria-valuetext={formatPlaybackTime(positionSeconds * SECOND_MS)}
-        value={drag?.startSeconds ?? positionSeconds}
-        maximumValue={Math.max(durationSeconds, 1)}
-        step={1}
-        tapToSeek
-        disabled={durationSeconds === 0}
-        onSlidingStart={() =>
-          setDrag({ startSeconds: positionSeconds, currentSeconds: positionSeconds })
-        }
-        onValueChange={(currentSeconds) =>
-          setDrag((activeDrag) => activeDrag && { ...activeDrag, currentSeconds })
-        }
-        onSlidingComplete={finishDrag}
-        minimumTrackTintColor={colors.brand}
-        maximumTrackTintColor={colors.line}
-        thumbTintColor={colors.brand}
-        style={SLIDER_STYLE}
-      />
+      >
+        <Slider
+          aria-hidden
+          value={drag?.startSeconds ?? positionSeconds}
+          maximumValue={Math.max(durationSeconds, 1)}
+          step={1}
+          tapToSeek
+          disabled={durationSeconds === 0}
+          onSlidingStart={() =>
+            setDrag({ startSeconds: positionSeconds, currentSeconds: positionSeconds })
+          }
+          onValueChange={(currentSeconds) =>
+            setDrag((activeDrag) => activeDrag && { ...activeDrag, currentSeconds })
+          }
+          onSlidingComplete={finishDrag}
+          minimumTrackTintColor={colors.brand}
+          maximumTrackTintColor={colors.line}
+          thumbTintColor={colors.brand}
+          style={SLIDER_STYLE}
+        />
+      </Column>
       <Clock seconds={durationSeconds} />
     </Row>
   );

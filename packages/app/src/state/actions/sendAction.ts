@@ -1,6 +1,5 @@
 import type { SessionContext } from "../appContext";
 import type { ServerCache } from "../cache/serverCache";
-import { runInBackground } from "../tasks";
 import type { Action } from "./actions";
 
 /** Sends `action` and, once the server confirms it, writes its effect to the cache. */
@@ -43,5 +42,6 @@ export function reportRejectedAction(
   const name = cache.findCandidate(action)?.name ?? "a candidate";
   const cause = status === 404 ? "they are no longer available" : "the change was not allowed";
   toasts.showToast(`Could not ${action.type} ${name}: ${cause}.`);
-  runInBackground("candidate refresh", cache.refreshCandidate(action));
+  void cache.refreshPipelineRow(action);
+  void cache.refreshQueries(cache.queries.getCandidate(action.candidateId).queryKey);
 }

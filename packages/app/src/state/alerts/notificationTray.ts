@@ -1,5 +1,6 @@
 import {
   type AlertPage,
+  type AlertPushData,
   compareAlertIds,
   matchesReadRequest,
   MAX_BADGE_COUNT,
@@ -7,11 +8,16 @@ import {
 } from "@shortbell/shared";
 import type { PushNotification, PushService } from "../../ports";
 import type { ActionQueue } from "../actions/actionQueue";
-import { type Action, applyActionsToAlertPage } from "../actions/actions";
+import { type Action, applyActionsToAlertPage, type ReadAction } from "../actions/actions";
 import type { SessionContext } from "../appContext";
 import type { ServerCache } from "../cache/serverCache";
 import { disposeOnAbort, runInBackground } from "../tasks";
 import { subscribeToUnreadAlerts } from "./unreadSubscription";
+
+interface TrayEntry extends AlertPushData {
+  /** The notification's id, which differs from `alertId` for a coalesced push. */
+  readonly id: string;
+}
 
 /** Keeps the app icon's badge and the notification tray consistent with the unread alerts. */
 export function startTraySync(
@@ -19,52 +25,47 @@ export function startTraySync(
   cache: ServerCache,
   { actions$ }: ActionQueue,
 ): void {
-  let unreadPage: AlertPage | null = null;
-
   async function updateBadge() {
+    const unreadPage = cache.queryClient.getQueryData(cache.queries.unreadAlerts.queryKey);
     if (!unreadPage) return;
     const { unread } = applyActionsToAlertPage(unreadPage, actions$.peek());
     await push.setBadgeCount(Math.min(unread, MAX_BADGE_COUNT));
   }
 
-  async function dismissReadOnThisDevice(actions: readonly Action[]) {
+  async function applyQueuedReads(actions: readonly Action[]) {
     const readActions = actions.filter((action) => action.type === "read");
     if (readActions.length === 0) return;
-    const presentedAlerts = await listPresentedAlerts(push);
+    await updateBadge();
+    const entries = await listTrayEntries(push);
     await dismissNotifications(
       push,
-      presentedAlerts.filter(({ alert }) =>
-        readActions.some((action) => matchesReadRequest(alert, action)),
-      ),
+      entries.filter((entry) => readActions.some((action) => isReadBy(entry, action))),
     );
   }
 
-  async function dismissReadElsewhere() {
-    const presentedAlerts = await listPresentedAlerts(push);
-    if (!presentedAlerts.some(({ alert }) => unreadPage && isAbsentFromPage(alert.id, unreadPage)))
-      return;
+  async function applyUnreadPage(cachedPage: AlertPage) {
+    await updateBadge();
+    const entries = await listTrayEntries(push);
+    if (!entries.some((entry) => isObsolete(entry, cachedPage))) return;
     // A push can be newer than the cached page. A page fetched after listing the tray cannot be.
     const page = await api.listAlerts({ unreadOnly: true });
-    const obsoleteIds = presentedAlerts
-      .map(({ alert }) => alert.id)
-      .filter((alertId) => isAbsentFromPage(alertId, page));
+    const obsoleteAlertIds = entries
+      .filter((entry) => isObsolete(entry, page))
+      .map(({ alertId }) => alertId);
     // Listed again, because a coalesced push may have replaced its predecessor meanwhile.
-    const currentAlerts = await listPresentedAlerts(push);
+    const currentEntries = await listTrayEntries(push);
     await dismissNotifications(
       push,
-      currentAlerts.filter(({ alert }) => obsoleteIds.includes(alert.id)),
+      currentEntries.filter(({ alertId }) => obsoleteAlertIds.includes(alertId)),
     );
   }
 
-  subscribeToUnreadAlerts(cache, signal, (page) => {
-    unreadPage = page;
-    runInBackground("tray sync", Promise.all([updateBadge(), dismissReadElsewhere()]));
-  });
+  subscribeToUnreadAlerts(cache, signal, (page) =>
+    runInBackground("tray sync", applyUnreadPage(page)),
+  );
   disposeOnAbort(
     signal,
-    actions$.onChange(({ value: actions }) =>
-      runInBackground("tray sync", Promise.all([updateBadge(), dismissReadOnThisDevice(actions)])),
-    ),
+    actions$.onChange(({ value }) => runInBackground("tray sync", applyQueuedReads(value))),
   );
 }
 
@@ -75,18 +76,30 @@ export async function dismissNotifications(
   await Promise.all(notifications.map(({ id }) => push.dismissNotification(id)));
 }
 
-async function listPresentedAlerts(push: PushService) {
+async function listTrayEntries(push: PushService): Promise<TrayEntry[]> {
   const notifications = await push.listPresented();
   return notifications.flatMap(({ id, data }) => {
     const pushData = pushDataSchema.safeParse(data).data;
-    if (!pushData || pushData.kind === "test") return [];
-    return [{ id, alert: { id: pushData.alertId, candidateId: pushData.candidateId } }];
+    return !pushData || pushData.kind === "test" ? [] : [{ id, ...pushData }];
   });
 }
 
-/** False for an alert older than the page, whose read state is unknown. */
-function isAbsentFromPage(alertId: string, page: AlertPage): boolean {
-  return (
-    compareAlertIds(alertId, page.next ?? "0") > 0 && !page.alerts.some(({ id }) => id === alertId)
+function isCoalesced(entry: TrayEntry): boolean {
+  return entry.id !== entry.alertId;
+}
+
+/** A coalesced push names its newest candidate but covers others too. */
+function isReadBy(entry: TrayEntry, action: ReadAction): boolean {
+  if (isCoalesced(entry) && action.candidateId !== undefined) return false;
+  return matchesReadRequest({ id: entry.alertId, candidateId: entry.candidateId }, action);
+}
+
+/** False for an entry older than `unreadPage`, whose read state is unknown. */
+function isObsolete(entry: TrayEntry, unreadPage: AlertPage): boolean {
+  const coversUnreadAlert = unreadPage.alerts.some((alert) =>
+    isCoalesced(entry)
+      ? alert.jobId === entry.jobId && alert.kind === entry.kind
+      : alert.id === entry.alertId,
   );
+  return !coversUnreadAlert && compareAlertIds(entry.alertId, unreadPage.next ?? "0") > 0;
 }

@@ -8,7 +8,7 @@ import {
   applyActionsToJob,
 } from "../actions/actions";
 import type { SessionContext } from "../appContext";
-import { disposeOnAbort } from "../tasks";
+import { disposeOnAbort, logFailure } from "../tasks";
 import { createCommitLog } from "./commitLog";
 import { startDeletionTracking } from "./deletions";
 import { patchQueryData } from "./patchQueryData";
@@ -42,7 +42,7 @@ export function createServerCache(context: SessionContext) {
     );
   }
 
-  async function refreshPipelineRow({ jobId, candidateId }: CandidateIds) {
+  async function fetchPipelineRow({ jobId, candidateId }: CandidateIds) {
     const { queryKey } = queries.getPipeline(jobId);
     await Promise.allSettled([queryClient.getQueryCache().find({ queryKey })?.promise]);
     const candidate = await commitLog
@@ -61,12 +61,15 @@ export function createServerCache(context: SessionContext) {
     refreshQueries,
     onCandidateRemoved,
 
-    /** Updates one candidate wherever it is cached, without downloading its job's list. */
-    async refreshCandidate(ids: CandidateIds) {
+    /** Updates or removes one cached candidate. Downloads the job's list only if that fails. */
+    async refreshPipelineRow(ids: CandidateIds) {
       const detailKey = queries.getCandidate(ids.candidateId).queryKey;
       const pipelineKey = queries.getPipeline(ids.jobId).queryKey;
       if (!queryClient.getQueryState(detailKey) && !queryClient.getQueryState(pipelineKey)) return;
-      await Promise.all([refreshQueries(detailKey), refreshPipelineRow(ids)]);
+      await fetchPipelineRow(ids).catch((error: unknown) => {
+        logFailure("pipeline row refresh", error);
+        return refreshQueries(pipelineKey);
+      });
     },
 
     findCandidate({ jobId, candidateId }: CandidateIds): Candidate | undefined {

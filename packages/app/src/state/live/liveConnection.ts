@@ -49,7 +49,7 @@ export function startLiveConnection(context: SessionContext, cache: ServerCache)
       void cache.queryClient.refetchQueries({
         type: "active",
         fetchStatus: "idle",
-        predicate: ({ state }) => state.status === "error",
+        predicate: ({ state }) => state.status === "error" || state.isInvalidated,
       });
   }
 

@@ -10,8 +10,8 @@ import type { RecordingCache } from "./recordingCache";
 
 /** Play restarts from the beginning when the position is this close to the end. */
 const END_TOLERANCE_MS = 500;
-/** A failure this soon after fetching a new URL is not caused by an expired URL. */
-const MIN_URL_REFRESH_INTERVAL_MS = MINUTE_MS;
+/** A failure this soon after a retry is reported instead of being retried again. */
+const MIN_RETRY_INTERVAL_MS = MINUTE_MS;
 
 export interface Track extends CandidateIds {
   readonly candidateName: string;
@@ -35,7 +35,7 @@ export function createPlayer(
   const isDismissed$ = observable(false);
   /** Identifies the current load. An asynchronous step of an earlier one does nothing. */
   let currentLoadId = 0;
-  let urlRefreshedAtMs = 0;
+  let retriedAtMs = 0;
   let pendingSeekCount = 0;
 
   const isLoaded = () => status$.peek() === "playing" || status$.peek() === "paused";
@@ -78,7 +78,6 @@ export function createPlayer(
   }
 
   async function loadFromNewUrl(track: Track, loadId: number) {
-    urlRefreshedAtMs = Date.now();
     const { audioUrl, recording } = await api.getInterview(track.candidateId);
     if (!audioUrl || !recording) throw new Error("The interview has no audioUrl");
     await loadAndPlay({ ...track, audioUrl, recording }, audioUrl, loadId);
@@ -99,12 +98,14 @@ export function createPlayer(
     }
   }
 
-  /** The player does not expose the HTTP status, so any failure may be an expired URL. */
+  /**
+   * Retries once. Online, any failure may be an expired URL, since the player does not expose the
+   * HTTP status. Offline, the download may have completed since streaming began.
+   */
   function handleFailure(track: Track) {
-    const canRefreshUrl =
-      isOnline$.peek() && Date.now() - urlRefreshedAtMs > MIN_URL_REFRESH_INTERVAL_MS;
-    if (canRefreshUrl) void startLoad(track, loadFromNewUrl);
-    else status$.set("failed");
+    if (Date.now() - retriedAtMs < MIN_RETRY_INTERVAL_MS) return status$.set("failed");
+    retriedAtMs = Date.now();
+    void startLoad(track, isOnline$.peek() ? loadFromNewUrl : loadFromCacheOrUrl);
   }
 
   function handleStatus({ positionMs, isPlaying, hasFailed }: AudioStatus) {
@@ -176,7 +177,7 @@ export function createPlayer(
     /** Plays from `startMs`, or else from the candidate's stored position. */
     play(track: Track, startMs?: number) {
       if (startMs !== undefined || isAtEnd(track)) seekTo(track, startMs ?? 0);
-      urlRefreshedAtMs = 0;
+      retriedAtMs = 0;
       isDismissed$.set(false);
       if (isLoadedTrack(track)) resumeAudio(track);
       else void startLoad(track, loadFromCacheOrUrl);
