@@ -10,6 +10,7 @@ import {
   buildManager,
   buildMove,
   buildWorkspace,
+  getPastTime,
 } from "../support/events";
 import { test } from "../support/fixtures";
 
@@ -96,6 +97,29 @@ describe("change feed", () => {
     server.clock.advanceTime(5 * SECOND_MS);
     await manager.moveCandidate("c1", "applied");
     expect(await getFinalizedChanges(server)).toEqual([]);
+  });
+
+  test("an undone move does not make the web product's delayed move stale", async ({
+    server,
+    manager,
+  }) => {
+    const delayedMove = buildMove({}, { occurredAt: getPastTime(SECOND_MS) });
+    await manager.moveCandidate("c1", "rejected");
+    await manager.moveCandidate("c1", "applied");
+    await server.finalizeMoves();
+    expect((await server.intake.postBatch([delayedMove])).results).toMatchObject([
+      { status: "applied" },
+    ]);
+  });
+
+  test("a delayed move that loses to a pending undo is corrected through the feed", async ({
+    server,
+    manager,
+  }) => {
+    await manager.moveCandidate("c1", "rejected");
+    await manager.moveCandidate("c1", "applied");
+    await server.intake.sendEvents([buildMove({}, { occurredAt: getPastTime(5 * SECOND_MS) })]);
+    expect(await getFinalizedChanges(server)).toMatchObject([{ data: { stageId: "applied" } }]);
   });
 
   test("the web product's own move is not sent back", async ({ server }) => {

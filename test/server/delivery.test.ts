@@ -90,6 +90,28 @@ describe("device registration", () => {
     expect(server.pushes).toMatchObject([{ token, data: { managerId: "m2" } }]);
   });
 
+  test("a pending push survives a new sign-in on the same device", async ({ server, manager }) => {
+    const token = await manager.registerDevice();
+    await server.intake.sendEvents([buildCandidate({}, { silent: true }), buildInterview()]);
+    await (await server.signIn()).registerDevice({ token });
+    server.clock.advanceTime(MINUTE_MS);
+    expect(await server.waitForOutcomes()).toEqual([ACCEPTED]);
+  });
+
+  test("a registration concurrent with sign-out leaves no device and causes no 5xx", async ({
+    server,
+  }) => {
+    for (let round = 0; round < 10; round++) {
+      const manager = await server.signIn();
+      const [, { status }] = await Promise.all([
+        manager.post("/auth/sign-out"),
+        manager.request("PUT", "/devices", { token: "ab12", platform: "ios" }),
+      ]);
+      expect(status).toBeOneOf([204, 401]);
+    }
+    expect(await server.queryRows("select from devices")).toEqual([]);
+  });
+
   test("a pending push uses the token that replaced the old one", async ({ server, manager }) => {
     await server.intake.sendEvents([buildCandidate({}, { silent: true }), buildInterview()]);
     const token = await manager.registerDevice();
@@ -180,6 +202,20 @@ describe("retries", () => {
     expect(await server.waitForOutcomes()).toEqual([ACCEPTED]);
   });
 
+  test("failures for another reason do not lengthen the gateway's delay", async ({
+    server,
+    manager,
+  }) => {
+    const responses = [createApnsError(400, "IdleTimeout"), createApnsError(503, "Shutdown")];
+    server.gateways.apns.setInterceptor(() => responses.shift());
+    await server.intake.sendEvents([buildCandidate()]);
+    await expect
+      .poll(() => server.queryRows("select reason from pushes"))
+      .toEqual([{ reason: "Shutdown" }]);
+    server.clock.advanceTime(18 * MINUTE_MS);
+    await expect.poll(() => manager.get("/health")).toMatchObject({ pendingPushCount: 0 });
+  });
+
   test("a push expires after 24 hours with the gateway's last reason", async ({
     server,
     manager,
@@ -236,6 +272,18 @@ describe("retries", () => {
     expect(attempts.map((push) => push.collapseId)).toEqual(["1", "1"]);
     expect(connectionCount).toBe(2);
   });
+});
+
+test("deleting candidates while their pushes are in flight does not deadlock", async () => {
+  const server = await startServerForTest({ gateway: { responseDelayMs: 30 } });
+  for (let deviceCount = 0; deviceCount < 6; deviceCount++)
+    await (await server.signIn()).registerDevice();
+  const candidates = buildCandidates(100);
+  await server.intake.sendEvents(candidates);
+  await server.intake.sendEvents(
+    candidates.toReversed().map(({ data }) => buildCandidateDeletion({ id: data.id })),
+  );
+  expect(server.logLines.filter((line) => line.includes("deadlock"))).toEqual([]);
 });
 
 test("without gateway credentials the alert is listed and the push records why", async () => {

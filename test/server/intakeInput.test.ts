@@ -62,6 +62,22 @@ describe("equivalent input", () => {
     ]);
   });
 
+  test("decimal strings and omitted empty lists are accepted", async ({ server, manager }) => {
+    await server.intake.sendEvents([
+      buildCandidate(),
+      buildEvaluation({ competencies: [{ name: "Focus", score: "4", weight: "0.35" }] }),
+    ]);
+    expect(await manager.get("/candidates/c1")).toMatchObject({
+      candidate: { fitScore: 75 },
+      evaluation: { competencies: [{ citations: [] }] },
+    });
+  });
+
+  test("a draft needs no location or link", async ({ server, manager }) => {
+    await server.intake.sendEvents([buildJob({ status: "draft", location: null, applyUrl: "" })]);
+    expect(await manager.get("/jobs")).toMatchObject([{ location: "", applyUrl: "" }]);
+  });
+
   test("an unknown source is other", async ({ server, manager }) => {
     await server.intake.sendEvents([buildCandidate({ source: "billboard" })]);
     expect(await manager.get("/candidates/c1/summary")).toMatchObject({ source: "other" });

@@ -165,6 +165,26 @@ describe("updates", () => {
     });
   });
 
+  test("a late application for a removed stage gets its replacement, or else the first stage", async ({
+    server,
+    manager,
+  }) => {
+    const removeStages = (...ids) => SAMPLE_STAGES.filter(({ id }) => !ids.includes(id));
+    await server.intake.sendEvents([
+      buildJob({ stages: removeStages("screen"), stageMap: { screen: "onsite" } }),
+      buildJob({
+        stages: removeStages("screen", "onsite", "hired"),
+        stageMap: { onsite: "offer" },
+      }),
+      buildCandidate({ stageId: "screen" }),
+      buildCandidate({ id: "c2", stageId: "hired" }),
+    ]);
+    expect(await manager.get("/jobs/j1/candidates")).toMatchObject([
+      { stageId: "offer" },
+      { stageId: "applied" },
+    ]);
+  });
+
   test("stageMap moves candidates and counts without an alert", async ({ server, manager }) => {
     await server.intake.sendEvents([
       buildCandidate({}, { silent: true }),

@@ -1,3 +1,4 @@
+import { once } from "node:events";
 import { deleteExpiredRecords } from "@shortbell/server/retention";
 import { DAY_MS, MINUTE_MS } from "@shortbell/shared";
 import { countBy, range } from "es-toolkit";
@@ -66,6 +67,14 @@ test("logs contain no names, tokens or transcripts, even for a failed query", as
     getCredentials().email,
   ];
   expect(secrets.filter((secret) => server.logLines.join().includes(secret))).toEqual([]);
+});
+
+test("closing the server finishes a request in progress and then closes its connection", async ({
+  server,
+}) => {
+  const closing = once(server.httpServer.server, "request").then(() => server.httpServer.close());
+  expect(await server.intake.postBatch([buildCandidate()])).toMatchObject({ statusCode: 200 });
+  await closing;
 });
 
 test("a manager can send 10 test pushes a minute", async ({ manager }) => {

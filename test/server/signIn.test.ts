@@ -47,6 +47,17 @@ test("a malformed request names the field", async ({ server }) => {
 });
 
 describe("session", () => {
+  test("ends on a sign-out that has a JSON content type and no body", async ({
+    server,
+    manager,
+  }) => {
+    await sendRequest(`${server.url}/auth/sign-out`, "POST", undefined, {
+      ...manager.headers,
+      "content-type": "application/json",
+    });
+    expect(await manager.request("GET", "/jobs")).toMatchObject({ status: 401 });
+  });
+
   test("its token is not stored", async ({ server, manager }) => {
     expect(JSON.stringify(await server.queryRows("select * from sessions"))).not.toContain(
       manager.token,
@@ -115,6 +126,14 @@ describe("rate limit", () => {
     );
     expect(await postSignIn(server, {}, "203.0.113.7")).toMatchObject({ status: 429 });
     expect(await postSignIn(server, {}, "203.0.113.8")).toMatchObject({ status: 200 });
+  });
+
+  test("ignores the port that a proxy appends to the address", async ({ server }) => {
+    await Promise.all(
+      range(10).map((index) => postSignIn(server, WRONG_PASSWORD, `203.0.113.7:${5000 + index}`)),
+    );
+    expect(await postSignIn(server, {}, "203.0.113.7:6000")).toMatchObject({ status: 429 });
+    expect(await postSignIn(server, {}, "203.0.113.8:6000")).toMatchObject({ status: 200 });
   });
 
   test("counts an IPv6 /64 as one address", async ({ server }) => {

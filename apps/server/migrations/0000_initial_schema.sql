@@ -148,6 +148,7 @@ CREATE TABLE "jobs" (
 	"status" text NOT NULL,
 	"apply_url" text NOT NULL,
 	"stages" jsonb NOT NULL,
+	"removed_stages" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"details_changed_at" timestamp with time zone NOT NULL,
 	"status_changed_at" timestamp with time zone NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
@@ -159,6 +160,7 @@ CREATE TABLE "pending_moves" (
 	"workspace_id" text NOT NULL,
 	"initial_stage_id" text NOT NULL,
 	"upstream_stage_id" text NOT NULL,
+	"upstream_changed_at" timestamp with time zone,
 	"by_manager_id" text,
 	"should_alert" boolean NOT NULL,
 	"due_at" timestamp with time zone NOT NULL

@@ -10,7 +10,9 @@ import type { ServerContext } from "./context";
 import { createNotificationEmitter } from "./db/notifications";
 import { registerHealthRoute } from "./health";
 import { registerHiringRoutes } from "./hiring/routes";
+import { drainConnectionsOnClose } from "./http/connections";
 import { handleError, handleUnknownRoute } from "./http/errors";
+import { registerJsonParser } from "./http/jsonParser";
 import { registerOpenApi } from "./http/openApi";
 import { requireIntakeKey } from "./intake/authentication";
 import { registerIntakeRoutes } from "./intake/routes";
@@ -30,8 +32,6 @@ export function createServer(context: ServerContext): FastifyInstance {
     // Leaves the id length check to the route schemas, whose errors name the field.
     routerOptions: { maxParamLength: 16_384 },
     frameworkErrors: handleError,
-    onProtoPoisoning: "remove",
-    onConstructorPoisoning: "remove",
     exposeHeadRoutes: false,
   });
   const notifications = createNotificationEmitter();
@@ -46,7 +46,9 @@ export function createServer(context: ServerContext): FastifyInstance {
     zlibOptions: { level: 1 },
     globalDecompression: false,
   });
+  registerJsonParser(server);
   registerOpenApi(server);
+  drainConnectionsOnClose(server);
 
   server.register(async (routes) => {
     registerHealthRoute(routes, context);

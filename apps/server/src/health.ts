@@ -1,8 +1,11 @@
+import { withTimeout } from "es-toolkit";
 import { z } from "zod";
 import { getPushBacklog } from "./alerts/pushQueue";
 import type { ServerContext } from "./context";
 import { HttpError } from "./http/errors";
 import type { Routes } from "./http/routes";
+
+const DATABASE_TIMEOUT_MS = 3000;
 
 const healthSchema = z.object({
   oldestOverduePushAgeMs: z.int().describe("How long the oldest due push has waited; 0 if none."),
@@ -21,7 +24,10 @@ export function registerHealthRoute(routes: Routes, { database, clock, logger }:
     },
     async () => {
       try {
-        return await getPushBacklog(database, clock.getNow());
+        return await withTimeout(
+          () => getPushBacklog(database, clock.getNow()),
+          DATABASE_TIMEOUT_MS,
+        );
       } catch (err) {
         logger.error({ err }, "health check failed");
         throw new HttpError(503, "database_unavailable", "The database is not responding.");

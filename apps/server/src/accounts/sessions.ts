@@ -47,14 +47,17 @@ export async function authenticateSession(
     .from(sessions)
     .innerJoin(managers, eq(managers.key, sessions.managerKey))
     .where(and(eq(sessions.tokenHash, hashSha256(token)), gt(sessions.expiresAt, now)));
-  if (!session)
-    throw new HttpError(401, "unauthorized", "The session token is missing, invalid or expired.");
+  if (!session) throw createUnauthorizedError();
 
   const expiresAt = addMilliseconds(now, SESSION_IDLE_TIMEOUT_MS);
   if (expiresAt.getTime() - session.expiresAt.getTime() > EXPIRY_UPDATE_INTERVAL_MS) {
     await database.update(sessions).set({ expiresAt }).where(eq(sessions.key, session.sessionKey));
   }
   return session;
+}
+
+export function createUnauthorizedError(): HttpError {
+  return new HttpError(401, "unauthorized", "The session token is missing, invalid or expired.");
 }
 
 export function endSession(transaction: WorkspaceTransaction, sessionKey: number) {

@@ -76,6 +76,8 @@ function getFailureLimits(email: string, clientAddress: string): RateLimit[] {
 
 /** An IPv6 client controls a whole /64, so the prefix identifies it. */
 function getClientNetwork(clientAddress: string): string {
-  if (!ipaddr.isValid(clientAddress)) return "unknown";
-  return ipaddr.process(clientAddress).toByteArray().slice(0, 8).join(".");
+  // Some proxies write "address:port" or "[address]:port".
+  const address = clientAddress.replace(/^([\d.]+):\d+$|^\[(.+)\](?::\d+)?$/, "$1$2");
+  if (!ipaddr.isValid(address)) return "unknown";
+  return ipaddr.process(address).toByteArray().slice(0, 8).join(".");
 }

@@ -28,7 +28,7 @@ export async function deliverCoalescedPush(
     return {
       dueAt: window?.nextSendAt ?? clock.getNow(),
       reason: push.previousReason,
-      wasAttempted: false,
+      attemptCount: push.attemptCount - 1,
     };
   }
 
@@ -36,7 +36,7 @@ export async function deliverCoalescedPush(
   if (!summary) return { outcome: "dropped", reason: "AlreadyRead" };
   const { unreadCount, ...newestAlert } = summary;
   const message = createAlertMessage({ ...push, ...newestAlert }, recipient, unreadCount - 1);
-  const update = await attemptPush(context, recipient, message, push.attemptCount);
+  const update = await attemptPush(context, recipient, message, push);
 
   if ("dueAt" in update) {
     // Applies the gateway's retry delay to later alerts of this window too.

@@ -43,7 +43,7 @@ export function startDeliveries(
       const message = createAlertMessage(push, recipient);
       deliveries.push({
         pushes: [push],
-        update: attemptPush(context, recipient, message, push.attemptCount),
+        update: attemptPush(context, recipient, message, push),
       });
     }
   }
@@ -67,7 +67,11 @@ function checkPreconditions(push: ClaimedPush, recipient: Recipient, now: Date):
     return { outcome: "dropped", reason: recipient.disabledReason };
   if (now >= getPushExpiry(push)) return { outcome: "expired", reason: push.previousReason };
   if (recipient.throttledUntil && recipient.throttledUntil > now) {
-    return { dueAt: recipient.throttledUntil, reason: "DeviceThrottled", wasAttempted: false };
+    return {
+      dueAt: recipient.throttledUntil,
+      reason: push.previousReason ?? "DeviceThrottled",
+      attemptCount: push.attemptCount - 1,
+    };
   }
   return null;
 }

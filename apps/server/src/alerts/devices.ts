@@ -1,8 +1,10 @@
 import { type DeviceRegistration, MAX_BADGE_COUNT, type Preferences } from "@shortbell/shared";
 import { and, eq, lte, ne } from "drizzle-orm";
+import { createUnauthorizedError } from "../accounts/sessions";
 import type { ServerContext } from "../context";
-import { type Database, runLockedTransaction } from "../db/database";
-import { devices, type GatewayName } from "../db/schema";
+import type { Database } from "../db/database";
+import { devices, type GatewayName, sessions } from "../db/schema";
+import { runLockedTransaction } from "../db/transactions";
 
 /** A registered device and the manager who is signed in on it. */
 export interface Recipient {
@@ -18,7 +20,7 @@ export interface Recipient {
   readonly badgeCount: number;
 }
 
-/** Keeps the device's key when its token rotates, so that pending pushes use the new token. */
+/** The device keeps its key through a new token or a new session, and so its pending pushes. */
 export async function registerDevice(
   { database, clock }: ServerContext,
   sessionKey: number,
@@ -33,13 +35,26 @@ export async function registerDevice(
     registeredAt: clock.getNow(),
   };
   await runLockedTransaction(database, `device:${device.token}`, async (transaction) => {
-    await transaction
-      .delete(devices)
-      .where(and(eq(devices.token, device.token), ne(devices.sessionKey, sessionKey)));
+    const [session] = await transaction
+      .select()
+      .from(sessions)
+      .where(eq(sessions.key, sessionKey))
+      .for("update");
+    if (!session) throw createUnauthorizedError();
+
+    const isKnownToken = (await transaction.$count(devices, eq(devices.token, device.token))) > 0;
+    if (isKnownToken) {
+      await transaction
+        .delete(devices)
+        .where(and(eq(devices.sessionKey, sessionKey), ne(devices.token, device.token)));
+    }
     await transaction
       .insert(devices)
       .values(device)
-      .onConflictDoUpdate({ target: devices.sessionKey, set: device });
+      .onConflictDoUpdate({
+        target: isKnownToken ? devices.token : devices.sessionKey,
+        set: device,
+      });
   });
 }
 

@@ -3,14 +3,14 @@ import { addMilliseconds } from "../clock";
 import type { ServerContext } from "../context";
 import type { PushMessage } from "../push/gateway";
 import { deleteInvalidDevice, type Recipient, restrictDevice } from "./devices";
-import type { PushUpdate } from "./pushQueue";
+import type { ClaimedPush, PushUpdate } from "./pushQueue";
 
 /** Sends `message`, applies the gateway's response to the device and returns the push's update. */
 export async function attemptPush(
   context: ServerContext,
   recipient: Recipient,
   message: PushMessage,
-  attemptCount: number,
+  history: Pick<ClaimedPush, "attemptCount" | "previousReason">,
 ): Promise<PushUpdate> {
   const { gateways, database, clock, logger } = context;
   const startedAt = clock.getNow();
@@ -38,10 +38,12 @@ export async function attemptPush(
     case "throttled":
     case "unavailable":
     case "misconfigured": {
+      // Each reason has its own backoff, so earlier timeouts do not lengthen a gateway's delay.
+      const attemptCount = reason === history.previousReason ? history.attemptCount : 1;
       const dueAt = addMilliseconds(clock.getNow(), computeBackoffMs(result.backoff, attemptCount));
       if (type === "throttled")
         await restrictDevice(database, recipient, { throttledUntil: dueAt });
-      return { dueAt, reason, wasAttempted: true };
+      return { dueAt, reason, attemptCount };
     }
   }
 }

@@ -10,7 +10,7 @@ const LEASE_MS = SEND_TIMEOUT_MS + SECOND_MS;
 
 export interface ClaimedPush {
   readonly id: number;
-  /** Includes the attempt that this claim starts. */
+  /** The consecutive attempts that failed with `previousReason`, plus the one that starts now. */
   readonly attemptCount: number;
   readonly previousReason: string | null;
   readonly isCoalesced: boolean;
@@ -32,7 +32,7 @@ export interface ClaimedPush {
 
 export type PushUpdate =
   | { readonly outcome: PushOutcome; readonly reason: string | null }
-  | { readonly dueAt: Date; readonly reason: string | null; readonly wasAttempted: boolean };
+  | { readonly dueAt: Date; readonly reason: string | null; readonly attemptCount: number };
 
 // `lateral … limit 1` keeps each join a key lookup, whatever the table sizes were when planned.
 const CLAIM_DUE_PUSHES = `
@@ -70,28 +70,35 @@ export async function claimDuePushes(
   return rows;
 }
 
-// $3 repeats the ids, which bounds the scan of `pushes` under every join strategy.
+// Waiting for a row lock could deadlock with the cascade of a candidate's deletion.
 const UPDATE_PUSHES = `
-  update pushes set
-    outcome = input.outcome,
-    reason = input.reason,
-    due_at = coalesce(input."dueAt", due_at),
-    attempt_count = attempt_count - (input."wasAttempted" is false)::int,
-    finished_at = case when input.outcome is not null then $2::timestamptz end
-  from jsonb_to_recordset($1) as
-    input(id bigint, outcome text, reason text, "dueAt" timestamptz, "wasAttempted" boolean)
-  where pushes.id = any($3) and pushes.id = input.id and finished_at is null`;
+  with locked as materialized (
+    select id from pushes where id = any($3) for update skip locked
+  ), updated as (
+    update pushes set
+      outcome = input.outcome,
+      reason = input.reason,
+      due_at = coalesce(input."dueAt", due_at),
+      attempt_count = coalesce(input."attemptCount", attempt_count),
+      finished_at = case when input.outcome is not null then $2::timestamptz end
+    from jsonb_to_recordset($1) as
+      input(id bigint, outcome text, reason text, "dueAt" timestamptz, "attemptCount" int)
+    where pushes.id = any(array(table locked)) and pushes.id = input.id and finished_at is null
+  )
+  select id from pushes where id = any($3) except table locked`;
 
+/** Returns the ids of the pushes that were skipped because another transaction has them locked. */
 export async function updatePushes(
   database: Database,
   updates: readonly (PushUpdate & { id: number })[],
   now: Date,
-): Promise<void> {
-  await database.$client.query({
+): Promise<Set<number>> {
+  const { rows } = await database.$client.query<{ id: number }>({
     name: "update-pushes",
     text: UPDATE_PUSHES,
     values: [JSON.stringify(updates), now, updates.map(({ id }) => id)],
   });
+  return new Set(rows.map(({ id }) => id));
 }
 
 export async function getPushBacklog(database: Database, now: Date) {

@@ -33,6 +33,9 @@ export async function sendTestPush(
     isAudible: true,
     expiresAt: addMilliseconds(context.clock.getNow(), 5 * MINUTE_MS),
   };
-  const { reason } = await attemptPush(context, recipient, message, 1);
+  const { reason } = await attemptPush(context, recipient, message, {
+    attemptCount: 1,
+    previousReason: null,
+  });
   return reason === null ? { accepted: true } : { accepted: false, reason };
 }

@@ -5,16 +5,18 @@ import { type PushUpdate, updatePushes } from "./pushQueue";
 const WRITE_INTERVAL_MS = 100;
 const MAX_WRITE_SIZE = 250;
 
-/** Writes push updates in batches. After a failed write, the batch is kept for the next one. */
+/** Writes push updates in batches. An update that was not written is kept for a later batch. */
 export function startUpdateWriter({ database, clock, logger }: ServerContext) {
   const unsavedUpdates: (PushUpdate & { id: number })[] = [];
 
   /** Returns true when a full batch was written, so that more may remain. */
   async function writeBatch(): Promise<boolean> {
     const batch = unsavedUpdates.slice(0, MAX_WRITE_SIZE);
-    if (batch.length > 0) await updatePushes(database, batch, clock.getNow());
+    if (batch.length === 0) return false;
+    const skippedIds = await updatePushes(database, batch, clock.getNow());
     unsavedUpdates.splice(0, batch.length);
-    return batch.length === MAX_WRITE_SIZE;
+    unsavedUpdates.push(...batch.filter(({ id }) => skippedIds.has(id)));
+    return batch.length - skippedIds.size === MAX_WRITE_SIZE;
   }
 
   const worker = startPollingWorker({

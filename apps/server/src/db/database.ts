@@ -13,6 +13,8 @@ export type Queryable = Database | Transaction;
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.meta.url));
 const POOL_SIZE = 8;
+/** Discards an unresponsive connection. Deleting a job of 50,000 candidates must fit within it. */
+const QUERY_TIMEOUT_MS = 120 * SECOND_MS;
 
 /**
  * PostgreSQL caches a prepared statement's plan. A table scan that was chosen while the table was
@@ -27,23 +29,20 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 /** Connects to `databaseUrl` and applies pending migrations. */
 export async function openDatabase(databaseUrl: string, logger: Logger): Promise<Database> {
-  const pool = createPool(databaseUrl);
+  await applyMigrations(databaseUrl).catch((error: unknown) => {
+    throw createConnectionError(error);
+  });
+  const pool = createPool(databaseUrl, { query_timeout: QUERY_TIMEOUT_MS });
   // pg emits a connection error on the client, and again on the pool if the client was idle.
   // Either event terminates the process unless it has a listener.
   pool.on("connect", (client) =>
     client.on("error", (err) => logger.warn({ err }, "database connection lost")),
   );
   pool.on("error", () => logger.debug("idle database connection removed from the pool"));
-  try {
-    await applyMigrations(pool);
-  } catch (error) {
-    await pool.end();
-    throw createConnectionError(error);
-  }
   return drizzle({ client: pool, casing: "snake_case" });
 }
 
-export function createPool(databaseUrl: string): pg.Pool {
+export function createPool(databaseUrl: string, options: pg.PoolConfig = {}): pg.Pool {
   // pg takes its default from $USER, which service managers and containers often leave unset.
   if (!URL.parse(databaseUrl)?.username) pg.defaults.user ??= userInfo().username;
   return new pg.Pool({
@@ -58,6 +57,7 @@ export function createPool(databaseUrl: string): pg.Pool {
     connectionTimeoutMillis: 10 * SECOND_MS,
     // Releases the workspace lock of a process that lost its network connection mid-transaction.
     idle_in_transaction_session_timeout: 30 * SECOND_MS,
+    ...options,
   });
 }
 
@@ -68,36 +68,8 @@ export function createConnectionError(cause: unknown): StartupError {
   );
 }
 
-/** Runs `operation` in a transaction that first acquires the lock `lockName`. */
-export async function runLockedTransaction<Result>(
-  database: Database,
-  lockName: string,
-  operation: (transaction: Transaction) => Promise<Result>,
-): Promise<Result> {
-  const client = await database.$client.connect();
-  try {
-    const transaction = drizzle({ client, casing: "snake_case" });
-    await Promise.all([client.query("begin"), acquireLock(transaction, lockName)]);
-    const result = await operation(transaction);
-    await client.query("commit");
-    client.release();
-    return result;
-  } catch (error) {
-    // A failed rollback means that the connection is unusable; `release(true)` discards it.
-    await client.query("rollback").then(
-      () => client.release(),
-      () => client.release(true),
-    );
-    throw error;
-  }
-}
-
-/** Acquires an exclusive lock on `name`, held until the transaction ends. */
-export async function acquireLock(transaction: Transaction, name: string): Promise<void> {
-  await transaction.$client.query("select pg_advisory_xact_lock(hashtextextended($1, 0))", [name]);
-}
-
-async function applyMigrations(pool: pg.Pool): Promise<void> {
+async function applyMigrations(databaseUrl: string): Promise<void> {
+  const pool = createPool(databaseUrl);
   const client = await pool.connect();
   try {
     // Serializes processes that start together. Discarding the connection releases the lock.
@@ -105,5 +77,6 @@ async function applyMigrations(pool: pg.Pool): Promise<void> {
     await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIRECTORY });
   } finally {
     client.release(true);
+    await pool.end();
   }
 }

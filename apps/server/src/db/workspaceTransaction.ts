@@ -1,7 +1,8 @@
 import { coalesceLiveEvents, type LiveEvent } from "@shortbell/shared";
 import type { ServerContext } from "../context";
-import { runLockedTransaction, type Transaction } from "./database";
+import type { Transaction } from "./database";
 import { type Notification, publishNotifications } from "./notifications";
+import { runLockedTransaction } from "./transactions";
 
 export interface WorkspaceTransaction {
   readonly database: Transaction;

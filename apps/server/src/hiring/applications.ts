@@ -1,14 +1,13 @@
-import type { Stage } from "@shortbell/shared";
 import { zip } from "es-toolkit";
 import { raiseAlerts } from "../alerts/raiseAlerts";
 import type { candidates } from "../db/schema";
 import type { WorkspaceTransaction } from "../db/workspaceTransaction";
 import { adjustStageCounts } from "./stageCounts";
+import type { JobStages } from "./stageMigration";
 
-export interface JobWithCount {
+export interface JobWithCount extends JobStages {
   readonly key: number;
   readonly id: string;
-  readonly stages: Stage[];
   candidateCount: number;
 }
 
@@ -40,7 +39,7 @@ export async function findCandidateStates(
 }
 
 const SELECT_JOBS_WITH_COUNTS = `
-  select key, id, stages,
+  select key, id, stages, removed_stages as "removedStages",
     (select coalesce(sum(count), 0) from stage_counts where job_key = jobs.key) as "candidateCount"
   from unnest($2::text[]) job_id,
     lateral (select * from jobs where workspace_id = $1 and id = job_id limit 1) jobs`;

@@ -1,6 +1,7 @@
 import { gt } from "drizzle-orm";
-import { acquireLock, type Database } from "../db/database";
+import type { Database } from "../db/database";
 import { changeFeed } from "../db/schema";
+import { acquireLock } from "../db/transactions";
 import type { WorkspaceTransaction } from "../db/workspaceTransaction";
 
 const CHANGE_PAGE_SIZE = 500;

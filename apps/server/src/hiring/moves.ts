@@ -20,6 +20,7 @@ import {
   requireCandidate,
   updateCandidate,
 } from "./candidates";
+import { recordUpstreamStage } from "./pendingMoves";
 import { adjustStageCounts } from "./stageCounts";
 
 /** Longer than the app's Undo, so that an undone move reaches neither alerts nor the feed. */
@@ -74,6 +75,8 @@ export async function moveCandidate(
   const { stage, byManagerId, occurredAt, shouldAlert } = move;
 
   if (stage.id === fromStageId) {
+    if (move.origin === "app") return;
+    await recordUpstreamStage(transaction, candidateKey, stage.id, occurredAt);
     // Nothing changes, but an older move that arrives later must be stale.
     await database
       .update(candidates)
@@ -96,7 +99,7 @@ export async function moveCandidate(
     byManagerId,
     shouldAlert,
     dueAt: addMilliseconds(now, MOVE_DEBOUNCE_MS),
-    ...(move.origin === "intake" && { upstreamStageId: stageId }),
+    ...(move.origin === "intake" && { upstreamStageId: stageId, upstreamChangedAt: occurredAt }),
   };
   await database
     .insert(pendingMoves)
@@ -105,6 +108,7 @@ export async function moveCandidate(
       workspaceId,
       initialStageId: fromStageId,
       upstreamStageId: fromStageId,
+      upstreamChangedAt: target.candidate.stageChangedAt,
       ...latestMove,
     })
     .onConflictDoUpdate({ target: pendingMoves.candidateKey, set: latestMove });

@@ -1,5 +1,5 @@
 import { findStage } from "@shortbell/shared";
-import { and, eq, inArray, lte } from "drizzle-orm";
+import { and, eq, inArray, isNull, lte, or } from "drizzle-orm";
 import { raiseAlerts } from "../alerts/raiseAlerts";
 import type { ServerContext } from "../context";
 import { candidates, jobs, pendingMoves } from "../db/schema";
@@ -7,6 +7,25 @@ import { runWorkspaceTransaction, type WorkspaceTransaction } from "../db/worksp
 import { appendChange } from "./changeFeed";
 
 const FINALIZE_BATCH_SIZE = 100;
+
+/** Records a move of the web product that changed nothing here, for a pending move to compare. */
+export async function recordUpstreamStage(
+  { database }: WorkspaceTransaction,
+  candidateKey: number,
+  stageId: string,
+  occurredAt: Date,
+): Promise<void> {
+  const { upstreamChangedAt } = pendingMoves;
+  await database
+    .update(pendingMoves)
+    .set({ upstreamStageId: stageId, upstreamChangedAt: occurredAt })
+    .where(
+      and(
+        eq(pendingMoves.candidateKey, candidateKey),
+        or(isNull(upstreamChangedAt), lte(upstreamChangedAt, occurredAt)),
+      ),
+    );
+}
 
 /** Reports moves whose debounce interval has ended. Returns true when it found any. */
 export async function finalizeDueMoves(context: ServerContext): Promise<boolean> {
@@ -44,7 +63,14 @@ async function finalizeWorkspaceMoves(transaction: WorkspaceTransaction): Promis
 
   for (const { move, candidate } of rows) {
     const { id, stageId, rejectReason } = candidate;
-    if (stageId === move.upstreamStageId) continue;
+    if (stageId === move.upstreamStageId) {
+      // The web product never learns of an undone move, so it must not make later events stale.
+      await database
+        .update(candidates)
+        .set({ stageChangedAt: move.upstreamChangedAt })
+        .where(eq(candidates.key, candidate.key));
+      continue;
+    }
     await appendChange(transaction, {
       jobKey: candidate.jobKey,
       candidateKey: candidate.key,

@@ -1,7 +1,34 @@
+import { findStage, type Stage } from "@shortbell/shared";
 import { and, eq, gt, inArray, sql } from "drizzle-orm";
-import { candidates, pendingMoves, stageCounts } from "../db/schema";
+import { candidates, type JobRow, pendingMoves, stageCounts } from "../db/schema";
 import type { WorkspaceTransaction } from "../db/workspaceTransaction";
 import { adjustStageCounts } from "./stageCounts";
+
+export type JobStages = Pick<JobRow, "stages" | "removedStages">;
+
+/** Follows a removed stage to its replacement. "removed" means that it has none. */
+export function resolveStage(job: JobStages, stageId: string): Stage | "removed" | "unknown" {
+  const removedStage = job.removedStages.find(({ id }) => id === stageId);
+  if (!removedStage) return findStage(job.stages, stageId) ?? "unknown";
+  return findStage(job.stages, removedStage.replacementId ?? "") ?? "removed";
+}
+
+/** The job's `removedStages` after its stages are replaced by `nextStages`. */
+export function listRemovedStages(
+  job: JobStages,
+  nextStages: readonly Stage[],
+  stageMap: ReadonlyMap<string, string>,
+): JobRow["removedStages"] {
+  const currentStages = job.stages.map(({ id }) => ({ id, replacementId: id }));
+  return [...job.removedStages, ...currentStages]
+    .filter(({ id }) => !findStage(nextStages, id))
+    .map(({ id, replacementId }) => {
+      const previousId = replacementId ?? id;
+      const replacement =
+        findStage(nextStages, previousId) ?? findStage(nextStages, stageMap.get(previousId) ?? "");
+      return { id, replacementId: replacement?.id ?? null };
+    });
+}
 
 export async function listOccupiedStageIds({ database }: WorkspaceTransaction, jobKey: number) {
   const rows = await database

@@ -14,6 +14,7 @@ import {
 import { z } from "zod";
 import {
   allowBlank,
+  allowDecimalString,
   createBoundedArraySchema,
   dateTimeSchema,
   externalIdSchema,
@@ -25,11 +26,15 @@ import {
 const MAX_TRANSCRIPT_SEGMENTS = 20_000;
 const MAX_LIST_LENGTH = 200;
 
+const applyUrlSchema = textSchema
+  .max(2048)
+  .pipe(z.url({ protocol: /^https?$/, error: "must be an http or https URL" }));
+
 const stagesSchema = createBoundedArraySchema(
   z.object({
     id: externalIdSchema,
     name: nameSchema,
-    order: z.int(),
+    order: allowDecimalString(z.int()),
     kind: createEnumSchema(STAGE_KINDS),
   }),
   MAX_LIST_LENGTH,
@@ -61,9 +66,9 @@ const transcriptSchema = createBoundedArraySchema(
 const competenciesSchema = createBoundedArraySchema(
   z.object({
     name: nameSchema,
-    score: z.int().min(1).max(5),
-    weight: z.number().min(0).max(1e9),
-    citations: createNullableListSchema(
+    score: allowDecimalString(z.int().min(1).max(5)),
+    weight: allowDecimalString(z.number().min(0).max(1e9)),
+    citations: createOptionalListSchema(
       z.object({ quote: textSchema, startMs: millisecondsSchema }),
     ),
   }),
@@ -85,11 +90,12 @@ export const intakeEventSchema = z.discriminatedUnion("type", [
   createEventSchema("job.saved", {
     id: externalIdSchema,
     title: nameSchema,
-    location: lineSchema,
+    location: lineSchema.nullable().transform((location) => location ?? ""),
     status: createEnumSchema(JOB_STATUSES),
-    applyUrl: textSchema
-      .max(2048)
-      .pipe(z.url({ protocol: /^https?$/, error: "must be an http or https URL" })),
+    // A draft may have no link yet.
+    applyUrl: allowBlank(applyUrlSchema)
+      .unwrap()
+      .transform((url) => url ?? ""),
     stages: stagesSchema,
     stageMap: z.record(z.string(), externalIdSchema).nullish(),
   }),
@@ -130,8 +136,8 @@ export const intakeEventSchema = z.discriminatedUnion("type", [
   createEventSchema("report.saved", {
     candidateId: externalIdSchema,
     summary: textSchema,
-    strengths: createNullableListSchema(textSchema),
-    concerns: createNullableListSchema(textSchema),
+    strengths: createOptionalListSchema(textSchema),
+    concerns: createOptionalListSchema(textSchema),
   }),
 ]);
 
@@ -152,9 +158,9 @@ function createEventSchema<const Type extends string, Shape extends z.ZodRawShap
   });
 }
 
-/** A list for which null means empty, as some serializers write it. */
-function createNullableListSchema<Item extends z.ZodType>(itemSchema: Item) {
+/** Some serializers omit an empty list, or write it as null. */
+function createOptionalListSchema<Item extends z.ZodType>(itemSchema: Item) {
   return createBoundedArraySchema(itemSchema, MAX_LIST_LENGTH)
-    .nullable()
+    .nullish()
     .transform((items) => items ?? []);
 }

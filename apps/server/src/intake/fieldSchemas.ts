@@ -9,14 +9,19 @@ const MAX_ARGON2_PASSES = 20;
 const MAX_INT32 = 2 ** 31 - 1;
 
 export const externalIdSchema = z
-  .union([z.string(), z.int()], "must be a string, or an integer below 2^53")
+  .union(
+    [z.string(), z.int("must be below 2^53; send a larger id as a string")],
+    "must be a string or an integer",
+  )
   .transform(String)
   .pipe(idSchema);
 
 export const nameSchema = lineSchema.min(1, "must not be empty");
 
 /** An offset or duration in milliseconds. Fractions are rounded. */
-export const millisecondsSchema = z.number().min(0).max(MAX_INT32).overwrite(Math.round);
+export const millisecondsSchema = allowDecimalString(
+  z.number().min(0).max(MAX_INT32).overwrite(Math.round),
+);
 
 export const dateTimeSchema = z
   .preprocess(
@@ -39,6 +44,15 @@ export const passwordHashSchema = z
     isSupportedPasswordHash,
     `must be an Argon2id PHC string with m <= ${MAX_ARGON2_MEMORY_KIB} and t <= ${MAX_ARGON2_PASSES}`,
   );
+
+/** Some serializers write decimals as strings, such as "0.35". */
+export function allowDecimalString(schema: z.ZodNumber) {
+  return z.preprocess(
+    (input) =>
+      typeof input === "string" && /^\s*-?\d+(\.\d+)?\s*$/.test(input) ? Number(input) : input,
+    schema,
+  );
+}
 
 /** An optional field for which a blank string means null. */
 export function allowBlank<Schema extends z.ZodType>(schema: Schema) {

@@ -16,8 +16,10 @@ export function parseEvent(input: unknown, now: Date): IntakeEvent | EventResult
     const [issue] = error.issues;
     return createInvalidResult(issue?.path.join(".") ?? "event", issue?.message ?? error.message);
   }
-  // A future time would make every later event stale.
-  return event.occurredAt > now ? { ...event, occurredAt: now } : event;
+  // A future time would make every later event stale, or the application's age negative.
+  if (event.occurredAt > now) event.occurredAt = now;
+  if (event.type === "candidate.saved" && event.data.appliedAt > now) event.data.appliedAt = now;
+  return event;
 }
 
 /** The event's id as the sender wrote it, for the response. */

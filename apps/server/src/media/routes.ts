@@ -1,6 +1,7 @@
 import send from "@fastify/send";
 import { idSchema } from "@shortbell/shared";
 import { and, eq, isNotNull } from "drizzle-orm";
+import { pick } from "es-toolkit";
 import { z } from "zod";
 import type { ServerContext } from "../context";
 import { recordings } from "../db/schema";
@@ -36,6 +37,15 @@ export function registerMediaRoute(routes: Routes, context: ServerContext) {
         contentType: false,
         cacheControl: false,
       });
+      if (file.type === "error") {
+        const headers = pick(file.headers, ["Content-Range"]);
+        throw new HttpError(
+          file.statusCode,
+          "unreadable_recording",
+          "The file or range is not available.",
+          headers,
+        );
+      }
       return reply
         .code(file.statusCode)
         .type(recording.contentType)

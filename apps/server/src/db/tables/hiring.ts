@@ -31,6 +31,11 @@ export const jobs = pgTable(
     status: text().$type<JobStatus>().notNull(),
     applyUrl: text().notNull(),
     stages: jsonb().$type<Stage[]>().notNull(),
+    /** Resolves the stage ids of events that arrive after the stage was removed. */
+    removedStages: jsonb()
+      .$type<{ id: string; replacementId: string | null }[]>()
+      .notNull()
+      .default([]),
     detailsChangedAt: defineTimestamp().notNull(),
     statusChangedAt: defineTimestamp().notNull(),
     updatedAt: defineTimestamp().notNull(),
@@ -126,6 +131,7 @@ export const pendingMoves = pgTable(
     initialStageId: text().notNull(),
     /** The stage that the web product has on record. */
     upstreamStageId: text().notNull(),
+    upstreamChangedAt: defineTimestamp(),
     byManagerId: text(),
     shouldAlert: boolean().notNull(),
     dueAt: defineTimestamp().notNull(),

@@ -1,8 +1,8 @@
 import { DEFAULT_PREFERENCES } from "@shortbell/shared";
 import { and, eq, lte } from "drizzle-orm";
 import { endManagerSessions } from "../../accounts/sessions";
-import { acquireLock } from "../../db/database";
 import { managers, workspaces } from "../../db/schema";
+import { acquireLock } from "../../db/transactions";
 import type { WorkspaceTransaction } from "../../db/workspaceTransaction";
 import { APPLIED, createInvalidResult, type EventResult, STALE } from "../eventResults";
 import type { EventOf } from "../eventSchemas";

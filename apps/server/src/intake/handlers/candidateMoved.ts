@@ -1,7 +1,8 @@
-import { findStage } from "@shortbell/shared";
 import type { WorkspaceTransaction } from "../../db/workspaceTransaction";
 import { findCandidate } from "../../hiring/candidates";
 import { moveCandidate } from "../../hiring/moves";
+import { recordUpstreamStage } from "../../hiring/pendingMoves";
+import { resolveStage } from "../../hiring/stageMigration";
 import { APPLIED, createRetryResult, type EventResult, STALE } from "../eventResults";
 import type { EventOf } from "../eventSchemas";
 import { isStale, shouldAlert } from "../eventTiming";
@@ -14,9 +15,12 @@ export async function handleCandidateMoved(
   const { data, occurredAt } = event;
   const target = await findCandidate(transaction.database, transaction.workspaceId, data.id);
   if (!target) return resolveMissingRecord(transaction, "candidate", data.id, "data.id");
-  if (isStale(event, target.candidate.stageChangedAt)) return STALE;
-  const stage = findStage(target.job.stages, data.stageId);
-  if (!stage) return createRetryResult("data.stageId", "stage");
+  const stage = resolveStage(target.job, data.stageId);
+  if (stage === "removed" || isStale(event, target.candidate.stageChangedAt)) {
+    await recordUpstreamStage(transaction, target.candidate.key, data.stageId, occurredAt);
+    return STALE;
+  }
+  if (stage === "unknown") return createRetryResult("data.stageId", "stage");
 
   await moveCandidate(transaction, target, {
     origin: "intake",

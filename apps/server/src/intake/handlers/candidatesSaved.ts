@@ -1,4 +1,4 @@
-import { findInitialStage, findStage } from "@shortbell/shared";
+import { findInitialStage } from "@shortbell/shared";
 import type { WorkspaceTransaction } from "../../db/workspaceTransaction";
 import {
   type Application,
@@ -8,6 +8,7 @@ import {
   type JobWithCount,
 } from "../../hiring/applications";
 import { requireCandidate, updateCandidate } from "../../hiring/candidates";
+import { resolveStage } from "../../hiring/stageMigration";
 import {
   APPLIED,
   createInvalidResult,
@@ -68,8 +69,10 @@ function createApplication(
       `a job can have at most ${MAX_CANDIDATES_PER_JOB} candidates`,
     );
   }
-  const stage = stageId ? findStage(job.stages, stageId) : findInitialStage(job.stages);
-  if (!stage) return createRetryResult("data.stageId", "stage");
+  const requestedStage = stageId ? resolveStage(job, stageId) : null;
+  const stage =
+    requestedStage && requestedStage !== "removed" ? requestedStage : findInitialStage(job.stages);
+  if (!stage || stage === "unknown") return createRetryResult("data.stageId", "stage");
   return {
     job,
     shouldAlert: shouldAlert(event, appliedAt, now),

@@ -41,13 +41,18 @@ async function saveInterview(
   const { status, durationMs, transcript, completedAt } = event.data;
   const { candidate, job } = target;
   const [previous] = await database
-    .select({ changedAt: interviews.changedAt, hasCompleted: interviews.hasCompleted })
+    .select({
+      changedAt: interviews.changedAt,
+      completedAt: interviews.completedAt,
+      hasCompleted: interviews.hasCompleted,
+    })
     .from(interviews)
     .where(eq(interviews.candidateKey, candidate.key));
   if (isStale(event, previous?.changedAt)) return STALE;
 
   const isFirstCompletion = status === "completed" && !previous?.hasCompleted;
-  const completionTime = completedAt ?? event.occurredAt;
+  const completionTime =
+    (completedAt === undefined ? previous?.completedAt : completedAt) ?? event.occurredAt;
   // An undefined field keeps its stored value.
   const fields = {
     durationMs,

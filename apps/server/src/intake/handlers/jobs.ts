@@ -1,10 +1,15 @@
-import { findStage, isPublishToggle } from "@shortbell/shared";
+import { isPublishToggle } from "@shortbell/shared";
 import { eq } from "drizzle-orm";
 import { isEqual } from "es-toolkit";
 import { type JobRow, jobs } from "../../db/schema";
 import type { WorkspaceTransaction } from "../../db/workspaceTransaction";
 import { findJob, updateJobStatus } from "../../hiring/jobs";
-import { listOccupiedStageIds, migrateStage } from "../../hiring/stageMigration";
+import {
+  listOccupiedStageIds,
+  listRemovedStages,
+  migrateStage,
+  resolveStage,
+} from "../../hiring/stageMigration";
 import { APPLIED, createInvalidResult, type EventResult, STALE } from "../eventResults";
 import type { EventOf } from "../eventSchemas";
 import { isStale } from "../eventTiming";
@@ -75,24 +80,32 @@ async function updateJobDetails(
   const { title, location, applyUrl, stages, stageMap } = event.data;
   if (isStale(event, job.detailsChangedAt)) return STALE;
 
+  const removedStages = listRemovedStages(job, stages, new Map(Object.entries(stageMap ?? {})));
   const migrations = new Map<string, string>();
   for (const stageId of await listOccupiedStageIds(transaction, job.key)) {
-    if (findStage(stages, stageId)) continue;
-    const replacement = findStage(stages, stageMap?.[stageId] ?? "");
-    if (!replacement) {
+    const stage = resolveStage({ stages, removedStages }, stageId);
+    if (typeof stage === "string") {
       return createInvalidResult(
         "data.stageMap",
         `must map the removed stage "${stageId}", which has candidates, to one of data.stages`,
       );
     }
-    migrations.set(stageId, replacement.id);
+    if (stage.id !== stageId) migrations.set(stageId, stage.id);
   }
   for (const [fromStageId, toStageId] of migrations)
     await migrateStage(transaction, job.key, fromStageId, toStageId);
 
   await database
     .update(jobs)
-    .set({ title, location, applyUrl, stages, detailsChangedAt: event.occurredAt, updatedAt: now })
+    .set({
+      title,
+      location,
+      applyUrl,
+      stages,
+      removedStages,
+      detailsChangedAt: event.occurredAt,
+      updatedAt: now,
+    })
     .where(eq(jobs.key, job.key));
   liveEvents.push({
     type: isEqual(stages, job.stages) ? "job.changed" : "pipeline.changed",

@@ -67,11 +67,12 @@ export function JobSheet({ job, onClose }: { readonly job: Job; readonly onClose
               Application link
             </Text>
             <Text selectable numberOfLines={2}>
-              {job.applyUrl}
+              {job.applyUrl || "This job has no link yet."}
             </Text>
           </Card>
           <Button
             label="Share"
+            disabled={job.applyUrl === ""}
             icon="share-outline"
             onPress={() =>
               runInBackground(
