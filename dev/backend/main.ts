@@ -1,7 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
-import { fileURLToPath } from "node:url";
 import cors from "@fastify/cors";
 import { createLogger } from "@shortbell/server/logging";
 import { readSettings } from "@shortbell/server/settings";
@@ -15,7 +14,10 @@ import { createFakeWebProduct } from "./fakeWebProduct";
 import { startMockGateways } from "./gateways/mockGateways";
 import { createPushRelay } from "./pushRelay";
 
-const DATA_DIRECTORY = fileURLToPath(new URL("../../.cache/dev", import.meta.url));
+const DATABASE_NAME = decodeURIComponent(
+  URL.parse(process.env.DATABASE_URL ?? "")?.pathname.slice(1) || "shortbell_dev",
+);
+const DATA_DIRECTORY = join(import.meta.dirname, "../../.cache", DATABASE_NAME);
 /** Only a browser needs CORS, so the production server has none. */
 const CORS_OPTIONS = {
   origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
@@ -29,7 +31,7 @@ async function startDevelopmentStack() {
   const port = process.env.PORT || "3000";
   const settings = readSettings({
     ...gateways.variables,
-    DATABASE_URL: await ensureDatabase(getDevelopmentDatabaseName()),
+    DATABASE_URL: await ensureDatabase(DATABASE_NAME),
     PORT: port,
     PUBLIC_URL: `http://127.0.0.1:${port}`,
     INTAKE_KEY: process.env.INTAKE_KEY || randomBytes(16).toString("hex"),
@@ -60,12 +62,6 @@ Shortbell is running. Open ${consoleUrl.replace("127.0.0.1", "localhost")}
   Empty workspace    ${EMPTY_LOGIN.email}    ${EMPTY_LOGIN.password}
 
 The API is on port ${port}, with the intake key ${settings.intakeKey}. Ctrl-C stops everything.`);
-}
-
-function getDevelopmentDatabaseName(): string {
-  return decodeURIComponent(
-    URL.parse(process.env.DATABASE_URL ?? "")?.pathname.slice(1) || "shortbell_dev",
-  );
 }
 
 await startDevelopmentStack().catch(exitOnStartupError);

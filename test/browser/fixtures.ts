@@ -42,6 +42,7 @@ function createDevice(page, appUrl) {
       await page.route(isBundleUrl, async (route) =>
         route.fulfill({ response: await route.fetch() }),
       );
+      await page.goto("about:blank");
       await page.goto(appUrl + path);
     },
 

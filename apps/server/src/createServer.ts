@@ -20,8 +20,14 @@ import { registerEventStreamRoute } from "./live/routes";
 import { registerAudioUploadRoute, registerMediaRoute } from "./media/routes";
 import { startWorkers } from "./workers";
 
-/** Builds the HTTP server. Its workers start when it is ready; `close` releases `context`. */
-export function createServer(context: ServerContext): FastifyInstance {
+/**
+ * Builds the HTTP server. Its workers start when it is ready, and `close` releases `context`.
+ * Hooks that `configure` adds run before authentication.
+ */
+export function createServer(
+  context: ServerContext,
+  configure?: (server: FastifyInstance) => void,
+): FastifyInstance {
   const loggerInstance: FastifyBaseLogger = context.logger;
   const server = Fastify({
     loggerInstance,
@@ -49,6 +55,7 @@ export function createServer(context: ServerContext): FastifyInstance {
   registerJsonParser(server);
   registerOpenApi(server);
   drainConnectionsOnClose(server);
+  configure?.(server);
 
   server.register(async (routes) => {
     registerHealthRoute(routes, context);

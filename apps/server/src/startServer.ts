@@ -7,7 +7,7 @@ import { startThreadedGateways } from "./push/threadedGateways";
 import type { Settings } from "./settings";
 import { StartupError } from "./startupError";
 
-/** Migrates the database and listens. `configure` can register plugins before the routes load. */
+/** Migrates the database and listens. `configure` is passed to `createServer`. */
 export async function startServer(
   settings: Settings,
   logger: Logger,
@@ -16,8 +16,7 @@ export async function startServer(
   const clock = systemClock;
   const database = await openDatabase(settings.databaseUrl, logger);
   const gateways = startThreadedGateways(settings);
-  const server = createServer({ settings, database, gateways, clock, logger });
-  configure?.(server);
+  const server = createServer({ settings, database, gateways, clock, logger }, configure);
   try {
     await server.listen({ host: settings.host, port: settings.port });
   } catch (error) {
