@@ -66,6 +66,14 @@ test("the least recently opened job is evicted to stay within the budget", async
   ).toBeLessThan(MAX_TOTAL_BYTES);
 });
 
+test("a query that is reset before its save is not restored", async ({ server }) => {
+  const device = await launchOfflineDevice(server);
+  await device.scope.cache.queryClient.resetQueries();
+  device.saveCache();
+  await device.launchApp();
+  expect(device.getPipeline()).toBeUndefined();
+});
+
 test("a restored list stays stale after one of its rows is updated", async ({ server }) => {
   const device = await launchOfflineDevice(server);
   device.saveCache();

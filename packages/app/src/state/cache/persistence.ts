@@ -75,7 +75,7 @@ function startSaving(
       // A refetch that returns equal data keeps the same reference.
       if (entries.has(key) && savedData.get(query) === query.state.data) continue;
       savedData.set(query, query.state.data);
-      const { data, byteCount } = prepareForStorage(query.state.data);
+      const { data, byteCount } = prepareForStorage(query.state.data ?? null);
       const openedAtMs = entries.get(key)?.openedAtMs ?? getOpenTimeMs(query);
       entries.set(key, { queryKey: query.queryKey.map(String), byteCount, openedAtMs });
       changedData.set(key, data);
