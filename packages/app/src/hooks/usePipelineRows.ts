@@ -6,10 +6,10 @@ import {
   rankCandidates,
 } from "@shortbell/shared";
 import { useMemo } from "react";
-import { applyActionsToCandidate } from "../state/actions/actions";
+import { type Action, applyActionsToCandidate } from "../state/actions/actions";
 import { useSessionScope } from "./useRuntime";
 
-export interface PipelineRow {
+interface PipelineRow {
   readonly candidate: Candidate;
   /** The 1-based position among all of the job's candidates. Null until evaluated. */
   readonly rank: number | null;
@@ -22,15 +22,28 @@ export function usePipelineRows(
   nowMs: number,
 ): PipelineRow[] {
   const actions = useValue(useSessionScope().actionQueue.actions$);
-  const rankedCandidates = useMemo(() => rankCandidates(candidates), [candidates]);
+  const rankedRows = useMemo(() => createRankedRows(candidates), [candidates]);
+  const currentRows = useMemo(() => applyActionsToRows(rankedRows, actions), [rankedRows, actions]);
   return useMemo(
-    () =>
-      rankedCandidates
-        .map((candidate, index) => ({
-          candidate: applyActionsToCandidate(candidate, actions),
-          rank: candidate.fitScore === null ? null : index + 1,
-        }))
-        .filter(({ candidate }) => matchesFilters(candidate, filters, nowMs)),
-    [rankedCandidates, actions, filters, nowMs],
+    () => currentRows.filter(({ candidate }) => matchesFilters(candidate, filters, nowMs)),
+    [currentRows, filters, nowMs],
+  );
+}
+
+function createRankedRows(candidates: readonly Candidate[]): PipelineRow[] {
+  return rankCandidates(candidates).map((candidate, index) => ({
+    candidate,
+    rank: candidate.fitScore === null ? null : index + 1,
+  }));
+}
+
+/** Unaffected rows keep their identity, so that the list compares them by reference. */
+function applyActionsToRows(rows: PipelineRow[], actions: readonly Action[]): PipelineRow[] {
+  if (actions.length === 0) return rows;
+  const affectedIds = new Set(actions.map((action) => action.candidateId));
+  return rows.map((row) =>
+    affectedIds.has(row.candidate.id)
+      ? { ...row, candidate: applyActionsToCandidate(row.candidate, actions) }
+      : row,
   );
 }

@@ -38,8 +38,7 @@ export function SwipeRow({ rightSwipeAction, leftSwipeAction, onSwipingChange, c
 
   function finishSwipe(distance: number) {
     if (Math.abs(distance) >= TRIGGER_DISTANCE) getAction(distance)?.onTrigger();
-    // Deferred until after the press that the same release can produce.
-    setTimeout(() => onSwipingChange(false));
+    onSwipingChange(false);
   }
 
   const pan = Gesture.Pan()

@@ -57,12 +57,14 @@ export function CandidateRow({ candidate, rank, stages, nowMs, onGestureChange }
   const actions = [advanceAction, passAction].filter((action) => action !== null);
 
   function handleSwipingChange(isSwiping: boolean) {
-    isSwipingRef.current = isSwiping;
+    // The flag outlasts the swipe, because the same release can also produce a press.
+    if (isSwiping) isSwipingRef.current = true;
+    else setTimeout(() => (isSwipingRef.current = false));
     onGestureChange("swipe", isSwiping);
+    onGestureChange("press", false);
   }
 
   function openCandidate() {
-    // Releasing a pointer after a swipe also reports a press.
     if (isSwipingRef.current) return;
     router.navigate({
       pathname: "/jobs/[jobId]/candidates/[candidateId]",
