@@ -17,7 +17,7 @@ export function getErrorSummary(error: unknown): string {
  * Copies an allowlist of fields. A DrizzleQueryError's message has the query parameters and a pg
  * error's `detail` has row values, and either can contain names, tokens or transcripts.
  */
-export function serializeError(error: unknown): {
+function serializeError(error: unknown): {
   message: string;
   code?: unknown;
   stack?: string;

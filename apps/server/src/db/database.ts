@@ -18,7 +18,7 @@ const QUERY_TIMEOUT_MS = 120 * SECOND_MS;
 
 /**
  * PostgreSQL caches a prepared statement's plan. A table scan that was chosen while the table was
- * small makes an import or a burst quadratic, and every query here has an index to use instead.
+ * small makes an import or a burst quadratic, so the planner is told to prefer indexes.
  * JIT is off because the planner's penalty on table scans would trigger it.
  */
 const PLANNER_SETTINGS =
